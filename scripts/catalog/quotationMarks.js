@@ -6,6 +6,10 @@ const OPENING_MARKS = { '”': '“', '’': '‘' };
 // conscience’ sake). In the WEB, s’ closes a quotation only in ‘Yes’ and before ? or !.
 const MARK_PATTERN = /[“‘]+|”|(?<!s|conscience)’(?![a-z])|(?<=\bYes)’|’(?=[?!])/gi;
 
+// A double opening mark that follows a complete sentence and has no closing mark after it. It
+// starts a paragraph of a longer speech, so closing it would set that paragraph apart.
+const UNCLOSED_PARAGRAPH_MARK_PATTERN = /(?<=[.?!](?:”?’)? )“(?!.*”)/g;
+
 function getClosingMarks(openingMarks) {
   return [...openingMarks]
     .reverse()
@@ -45,11 +49,11 @@ function isSingleQuotation(text) {
 }
 
 /**
- * Returns the excerpt `text` with every quotation mark paired and no pair around the whole text.
- * Apostrophes are unchanged.
+ * Returns the one-line excerpt `text` with every quotation mark paired and no pair around the
+ * whole text. Apostrophes are unchanged.
  */
 function balanceQuotationMarks(text) {
-  let balancedText = completeQuotations(text);
+  let balancedText = completeQuotations(text.replace(UNCLOSED_PARAGRAPH_MARK_PATTERN, ''));
   while (isSingleQuotation(balancedText)) balancedText = balancedText.slice(1, -1);
   return balancedText;
 }
