@@ -1,5 +1,42 @@
 const APP_ID = 'app.stillbrook';
 const FACE_ID_PERMISSION = 'Stillbrook uses Face ID to unlock your journal.';
+const FONTS_DIRECTORY = './node_modules/@expo-google-fonts';
+
+// Android has no update at midnight, so the widgets refresh at its shortest period.
+const WIDGET_UPDATE_PERIOD_MS = 30 * 60 * 1000;
+
+const androidWidgets = {
+  fonts: [
+    `${FONTS_DIRECTORY}/inter/600SemiBold/Inter_600SemiBold.ttf`,
+    `${FONTS_DIRECTORY}/literata/400Regular/Literata_400Regular.ttf`,
+    `${FONTS_DIRECTORY}/literata/600SemiBold/Literata_600SemiBold.ttf`,
+  ],
+  widgets: [
+    {
+      name: 'VerseSmall',
+      label: 'Verse reference',
+      description: 'Today’s verse at a glance.',
+      previewImage: './assets/images/widget-preview-small.png',
+      minWidth: '110dp',
+      minHeight: '110dp',
+      targetCellWidth: 2,
+      targetCellHeight: 2,
+      updatePeriodMillis: WIDGET_UPDATE_PERIOD_MS,
+    },
+    {
+      name: 'VerseMedium',
+      label: 'Verse of the Day',
+      description: 'A verse for each day, and a quick way to breathe or find calm.',
+      previewImage: './assets/images/widget-preview-medium.png',
+      minWidth: '250dp',
+      minHeight: '110dp',
+      targetCellWidth: 4,
+      targetCellHeight: 2,
+      resizeMode: 'horizontal|vertical',
+      updatePeriodMillis: WIDGET_UPDATE_PERIOD_MS,
+    },
+  ],
+};
 
 module.exports = {
   name: 'Stillbrook',
@@ -57,6 +94,9 @@ module.exports = {
       // Notifee ships app.notifee:core inside its package. The path is relative to android/app.
       { android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } },
     ],
+    '@bacons/apple-targets',
+    ['react-native-android-widget', androidWidgets],
     './plugins/withNotificationIcon',
+    './plugins/withWearApp',
   ],
 };

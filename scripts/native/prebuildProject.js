@@ -1,0 +1,50 @@
+const fs = require('node:fs');
+const path = require('node:path');
+const { REPOSITORY_ROOT, runCommand } = require('./runCommand');
+
+const PREBUILD_INPUTS = [
+  'app.config.js',
+  'assets/images',
+  'modules',
+  'package.json',
+  'plugins',
+  'react-native.config.js',
+  'targets',
+  'wear',
+];
+
+/** Generates ios/ and android/ in `projectDirectory` from a copy, leaving the repository as is. */
+function prebuildProject(projectDirectory) {
+  for (const input of PREBUILD_INPUTS) {
+    fs.cpSync(path.join(REPOSITORY_ROOT, input), path.join(projectDirectory, input), {
+      recursive: true,
+    });
+  }
+  fs.symlinkSync(
+    path.join(REPOSITORY_ROOT, 'node_modules'),
+    path.join(projectDirectory, 'node_modules'),
+    'junction',
+  );
+  runExpoScript('expo/bin/cli', ['prebuild', '--no-install'], projectDirectory);
+  return 'Generated the iOS and Android projects';
+}
+
+function runExpoScript(scriptName, args, projectDirectory) {
+  return runCommand(process.execPath, [require.resolve(scriptName), ...args], projectDirectory);
+}
+
+/** Returns the names of the Expo modules and React Native libraries linked for `platform`. */
+function listLinkedPackages(projectDirectory, platform) {
+  const runAutolinking = (command) =>
+    JSON.parse(
+      runExpoScript(
+        'expo/bin/autolinking',
+        [command, '--platform', platform, '--json'],
+        projectDirectory,
+      ),
+    );
+  const expoModules = runAutolinking('resolve').modules.map(({ packageName }) => packageName);
+  return [...expoModules, ...Object.keys(runAutolinking('react-native-config').dependencies)];
+}
+
+module.exports = { listLinkedPackages, prebuildProject };
