@@ -9,7 +9,7 @@ module.exports = {
   colors: {
     $accent: { light: '#0267A8', dark: '#6FCBF8' },
     $widgetBackground: { light: '#01579B', dark: '#0B1722' },
-    gradientStart: { light: '#0267A8', dark: '#12304F' },
+    gradientStart: { light: '#0267A8', dark: '#203653' },
     gradientEnd: { light: '#3949AB', dark: '#231D45' },
   },
   images: {

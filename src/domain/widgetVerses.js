@@ -1,0 +1,25 @@
+/** targets/widget/VerseWidget.swift has the same links. */
+export const WIDGET_LINKS = {
+  today: 'stillbrook://',
+  breathe: 'stillbrook://breathe/session?pattern=calm&minutes=1',
+  anxious: 'stillbrook://anxious',
+};
+
+/** `formatDate` turns a local date into the label that marks a verse from an earlier day. */
+export function buildWidgetVerses(verses, formatDate) {
+  return verses.map(({ date, reference, text }) => ({
+    date,
+    dateLabel: formatDate(date),
+    reference,
+    text,
+  }));
+}
+
+/**
+ * Returns the verse of `localDate`, else the most recent earlier one with `isFallback` set, else
+ * null. `widgetVerses` is in ascending date order.
+ */
+export function selectWidgetVerse(widgetVerses, localDate) {
+  const verse = widgetVerses.filter(({ date }) => date <= localDate).at(-1);
+  return verse ? { ...verse, isFallback: verse.date !== localDate } : null;
+}
