@@ -173,7 +173,7 @@
   passageRef: James 2:14-17
   passageText: "What good is it, my brothers, if a man says he has faith, but has no works? Can faith save him? And if a brother or sister is naked and in lack of daily food, and one of you tells them, “Go in peace. Be warmed and filled;” yet you didn’t give them the things the body needs, what good is it? Even so faith, if it has no works, is dead in itself."
   reflection: |
-    James has an ear for the kind of thing religious people say. A member of the church is standing there without a coat or anything for supper, and a fellow believer sends them off with a beautiful blessing: “Go in peace. Be warmed and filled.” The speaker goes home feeling that it was a meaningful moment. The other person is exactly as cold as before.
+    Religious people have their stock phrases, and James has an ear for them. A member of the church is standing there without a coat or anything for supper, and a fellow believer sends them off with a beautiful blessing: “Go in peace. Be warmed and filled.” The speaker goes home feeling that it was a meaningful moment. The other person is exactly as cold as before.
 
     James asks the same thing at the start of the passage and again near the end: “what good is it?” He is writing to people who already believe, and his concern is whether their faith has a pulse. Living things move. Trust in a generous God, if it is alive, will sooner or later show up as soup or a spare blanket.
 

@@ -303,7 +303,7 @@
   passageRef: Psalm 25:4-7
   passageText: "Show me your ways, Yahweh. Teach me your paths. Guide me in your truth, and teach me, For you are the God of my salvation, I wait for you all day long. Yahweh, remember your tender mercies and your loving kindness, for they are from old times. Don’t remember the sins of my youth, nor my transgressions. Remember me according to your loving kindness, for your goodness’ sake, Yahweh."
   reflection: |
-    Halfway through asking for directions, David starts thinking about things he did when he was young. It happens to many of us. We face a decision, we ask God to guide us, and up comes the record of our earlier choices to suggest that we have no business asking. Why should he show the way to someone who has ignored it so often?
+    David is asking for directions when he starts thinking about things he did when he was young. It happens to many of us. We face a decision, we ask God to guide us, and up comes the record of our earlier choices to suggest that we have no business asking. Why should he show the way to someone who has ignored it so often?
 
     David handles this by telling God, rather boldly, how to use his memory. First, “remember your tender mercies,” which go back a good deal further than David’s mistakes do. Next, “Don’t remember the sins of my youth.” And last, “Remember me.” He trusts that God can tell the difference between a person and the worst things that person has done. He offers no evidence of improvement, and rests the whole request on God’s own goodness.
 
