@@ -2,9 +2,9 @@
 
 import logging
 
-from flask import Flask, Response, request
+from flask import Flask, Response
 from pydantic.json_schema import SkipJsonSchema
-from werkzeug.exceptions import HTTPException, RequestEntityTooLarge
+from werkzeug.exceptions import HTTPException
 
 from stillbrook.api.schemas import Schema
 from stillbrook.database import CONNECTION_ERRORS
@@ -43,6 +43,11 @@ class ValidationFailedError(ApiError):
         super().__init__(422, "validation_failed", message, fields=fields)
 
 
+class PayloadTooLargeError(ApiError):
+    def __init__(self, max_bytes: int) -> None:
+        super().__init__(413, "payload_too_large", f"The request body exceeds {max_bytes} bytes.")
+
+
 class UnauthorizedError(ApiError):
     def __init__(self) -> None:
         super().__init__(
@@ -57,7 +62,6 @@ def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, render_error)
     # Flask logs an unhandled exception, then passes it here as an InternalServerError.
     app.register_error_handler(HTTPException, handle_http_exception)
-    app.register_error_handler(RequestEntityTooLarge, handle_oversized_body)
     for error_class in CONNECTION_ERRORS:
         app.register_error_handler(error_class, handle_connection_error)
 
@@ -73,11 +77,6 @@ def handle_http_exception(error: HTTPException) -> Response:
     return render_error(
         ApiError(error.code or 500, code, message, headers=dict(error.get_headers()))
     )
-
-
-def handle_oversized_body(_error: RequestEntityTooLarge) -> Response:
-    message = f"The request body exceeds {request.max_content_length} bytes."
-    return render_error(ApiError(413, "payload_too_large", message))
 
 
 def handle_connection_error(error: Exception) -> Response:

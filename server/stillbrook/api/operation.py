@@ -9,7 +9,7 @@ from typing import Any, TypeVar
 from flask import Response, request
 from pydantic import ValidationError
 
-from stillbrook.api.errors import ValidationFailedError
+from stillbrook.api.errors import PayloadTooLargeError, ValidationFailedError
 from stillbrook.api.schemas import Schema
 from stillbrook.auth.tokens import authenticate_request
 from stillbrook.validation import format_error_message, format_error_path
@@ -55,7 +55,8 @@ def define_operation(
             if query:
                 arguments["query"] = validate_input(query, request.args.to_dict())
             if body:
-                arguments["body"] = validate_input(body, read_json_body(max_body_bytes))
+                document = parse_json_object(read_body(max_body_bytes))
+                arguments["body"] = validate_input(body, document)
             return build_response(view(**arguments), success_status)
 
         vars(handle_request)["operation"] = Operation(responses, errors, body, query, authenticated)
@@ -69,12 +70,19 @@ def get_operation(view: Callable[..., Any]) -> Operation:
     return operation
 
 
-def read_json_body(max_body_bytes: int) -> dict[str, Any]:
-    request.max_content_length = max_body_bytes
+def read_body(max_bytes: int) -> bytes:
+    # Werkzeug truncates a chunked body at the limit, so one more byte is read to detect that.
+    request.max_content_length = max_bytes + 1
+    if (request.content_length or len(request.get_data())) > max_bytes:
+        raise PayloadTooLargeError(max_bytes)
+    return request.get_data()
+
+
+def parse_json_object(data: bytes) -> dict[str, Any]:
     # pydantic's own parser refuses a whole document for one lone surrogate. This one lets
     # validation name the field that holds it.
     try:
-        document = json.loads(request.get_data())
+        document = json.loads(data)
     except (ValueError, RecursionError) as error:
         raise ValidationFailedError(f"The request body is not valid JSON: {error}") from error
     if not isinstance(document, dict):

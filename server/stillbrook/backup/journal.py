@@ -119,10 +119,9 @@ def get_deletion_time(write: JournalEntryWrite, row: StoredEntry | None) -> date
 def upsert_rows(session: Session, rows: list[dict[str, Any]]) -> None:
     statement = insert(StoredEntry)
     columns = ("revision", "ciphertext", "created_at", "updated_at", "deleted_at")
-    session.connection().execute(
-        statement.on_conflict_do_update(
-            index_elements=[StoredEntry.account_id, StoredEntry.id],
-            set_={name: statement.excluded[name] for name in columns},
-        ),
-        rows,
+    upsert = statement.on_conflict_do_update(
+        index_elements=[StoredEntry.account_id, StoredEntry.id],
+        set_={name: statement.excluded[name] for name in columns},
     )
+    # With RETURNING, SQLAlchemy sends one multi-row statement instead of one per row.
+    session.connection().execute(upsert.returning(StoredEntry.id), rows)

@@ -1,0 +1,3 @@
+- id: gratitude-01
+  category: gratitude
+  text: What are you thankful for?
