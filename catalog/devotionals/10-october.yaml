@@ -74,7 +74,7 @@
   passageRef: Psalm 56:3-4
   passageText: "When I am afraid, I will put my trust in you. In God, I praise his word. In God, I put my trust. I will not be afraid. What can flesh do to me?"
   reflection: |
-    In the space of two verses, David says both “I am afraid” and “I will not be afraid.” He sees no need to go back and cross out the first. The heading of this psalm places it in Gath, where the Philistines had seized him. Gath was Goliath’s hometown, and David had gone there alone, running from Saul. Fear was a sensible response.
+    Two verses are enough for David to say both “I am afraid” and “I will not be afraid.” He sees no need to go back and cross out the first. The heading of this psalm places it in Gath, where the Philistines had seized him. Gath was Goliath’s hometown, and David had gone there alone, running from Saul. Fear was a sensible response.
 
     His prayer begins with the word “When.” He expects to be frightened again, so he decides ahead of time what he will do about it, much as a household agrees where to meet in case of fire. Fear will be his signal to turn toward God and go over what God has said. As for what people can do to him, he knows they can do plenty; the psalm lists it. They cannot undo God’s word.
 
@@ -131,7 +131,7 @@
   passageRef: Luke 4:17-21
   passageText: "The book of the prophet Isaiah was handed to him. He opened the book, and found the place where it was written, “The Spirit of the Lord is on me, because he has anointed me to preach good news to the poor. He has sent me to heal the broken hearted, to proclaim release to the captives, recovering of sight to the blind, to deliver those who are crushed, and to proclaim the acceptable year of the Lord.” He closed the book, gave it back to the attendant, and sat down. The eyes of all in the synagogue were fastened on him. He began to tell them, “Today, this Scripture has been fulfilled in your hearing.”"
   reflection: |
-    The people in this synagogue had watched Jesus grow up. They knew his family, and they knew the reading too, a well-loved promise from Isaiah about the day when God would set things right. He stands, finds the place, and reads of good news for the poor, release for captives, sight for the blind. He hands back the scroll and sits down, as teachers did. Every eye follows him.
+    Nearly everyone in this synagogue had watched Jesus grow up. They knew his family, and they knew the reading too, a well-loved promise from Isaiah about the day when God would set things right. He stands, finds the place, and reads of good news for the poor, release for captives, sight for the blind. He hands back the scroll and sits down, as teachers did. Every eye follows him.
 
     His sermon begins with the one word they were not prepared for: “Today.” A promise can be comfortable so long as it stays in the future. Jesus says that this one has arrived, and that they are looking at it. The rest of Luke’s Gospel shows him working through the reading person by person, with a leper here, a bereaved mother there, a woman bent over for eighteen years.
 
@@ -202,7 +202,7 @@
   passageRef: Hebrews 12:1-3
   passageText: "Therefore let’s also, seeing we are surrounded by so great a cloud of witnesses, lay aside every weight and the sin which so easily entangles us, and let’s run with perseverance the race that is set before us, looking to Jesus, the author and perfecter of faith, who for the joy that was set before him endured the cross, despising its shame, and has sat down at the right hand of the throne of God. For consider him who has endured such contradiction of sinners against himself, that you don’t grow weary, fainting in your souls."
   reflection: |
-    The first readers of Hebrews had started well and were now very tired. Some had been publicly insulted for their faith, some had lost property, and a few had stopped coming to meet with the others. The writer has just walked them past a long line of people who trusted God before them, Abraham and Sarah and Moses and Rahab. Now he pictures that whole company surrounding the track, each one proof that the course can be finished.
+    Hebrews was written to people who had started well and were now very tired. Some had been publicly insulted for their faith, some had lost property, and a few had stopped coming to meet with the others. The writer has just walked them past a long line of people who trusted God before them, Abraham and Sarah and Moses and Rahab. Now he pictures that whole company surrounding the track, each one proof that the course can be finished.
 
     His advice is what you would give a distance runner. First, carry less. He mentions sin, which tangles the feet, and also “every weight,” which may include harmless things that are simply too heavy to take this far. Second, watch where you look. The witnesses are an encouragement, but the eyes belong on Jesus, who ran through pain and disgrace with joy ahead of him, and who has now sat down.
 
@@ -301,7 +301,7 @@
   passageRef: Numbers 6:22-27
   passageText: "Yahweh spoke to Moses, saying, “Speak to Aaron and to his sons, saying, ‘This is how you shall bless the children of Israel.’ You shall tell them, ‘Yahweh bless you, and keep you. Yahweh make his face to shine on you, and be gracious to you. Yahweh lift up his face toward you, and give you peace.’ So they shall put my name on the children of Israel; and I will bless them.”"
   reflection: |
-    In the middle of a book full of head counts and camp regulations, God dictates a blessing. Israel is about to leave Sinai and set out across the wilderness, and he wants these particular words said over them. He does not leave the priests to improvise. It matters too much that the people hear how he is disposed toward them.
+    Partway through a book full of head counts and camp regulations, God dictates a blessing. Israel is about to leave Sinai and set out across the wilderness, and he wants these particular words said over them. He does not leave the priests to improvise. It matters too much that the people hear how he is disposed toward them.
 
     Twice the blessing speaks of his face. You know what it is to walk into a room and see someone light up because it is you, and you probably know what it is to have someone refuse to look at you. “Yahweh make his face to shine on you” asks for the first of these from God himself. Around that shining face are gathered protection, grace, and finally peace, the well-being of a whole life. Aaron’s part is only to say it. God adds, “and I will bless them.”
 
@@ -371,7 +371,7 @@
   passageRef: John 17:20-23
   passageText: "Not for these only do I pray, but for those also who will believe in me through their word, that they may all be one; even as you, Father, are in me, and I in you, that they also may be one in us; that the world may believe that you sent me. The glory which you have given me, I have given to them; that they may be one, even as we are one; I in them, and you in me, that they may be perfected into one; that the world may know that you sent me and loved them, even as you loved me."
   reflection: |
-    On the night of his arrest, Jesus prayed for people who had not been born yet. He had already prayed for the disciples in front of him. Then he looked past them to “those also who will believe in me through their word,” the ones they would tell, and the ones those people would tell. Follow that chain far enough and it reaches whoever first told you.
+    Shortly before his arrest, Jesus prayed for people who had not been born yet. He had already prayed for the disciples in front of him. Then he looked past them to “those also who will believe in me through their word,” the ones they would tell, and the ones those people would tell. Follow that chain far enough and it reaches whoever first told you.
 
     With only hours left, what did he ask for us? He asked, repeatedly, that we would be one. The pattern he had in mind was his own life with the Father, a closeness in which neither is erased. And he tied it to the world’s ability to believe. People would have reason to think he came from God when they saw his followers belonging to each other.
 
@@ -400,7 +400,7 @@
   passageRef: Isaiah 6:5-8
   passageText: "Then I said, “Woe is me! For I am undone, because I am a man of unclean lips, and I dwell among a people of unclean lips: for my eyes have seen the King, Yahweh of Armies!” Then one of the seraphim flew to me, having a live coal in his hand, which he had taken with the tongs from off the altar. He touched my mouth with it, and said, “Behold, this has touched your lips; and your iniquity is taken away, and your sin forgiven.” I heard the Lord’s voice, saying, “Whom shall I send, and who will go for us?” Then I said, “Here I am. Send me!”"
   reflection: |
-    Isaiah has just heard the seraphim calling out that God is holy, in voices that shook the doorposts, and he cannot join in. In that light he sees himself clearly, and what troubles him most is his mouth. He thinks of the things he has said, and the way everyone around him talks. He assumes that this is the end of him.
+    Seraphim are calling out that God is holy, in voices that shake the doorposts, and Isaiah cannot join in. In that light he sees himself clearly, and what troubles him most is his mouth. He thinks of the things he has said, and the way everyone around him talks. He assumes that this is the end of him.
 
     No one tells him that he is exaggerating. No one throws him out, either. One of the seraphim leaves the song, takes a coal from the altar, and flies toward him. It touches the exact place he named. Isaiah had not even asked for this; all he did was tell the truth, and the answer came: “your iniquity is taken away, and your sin forgiven.”
 

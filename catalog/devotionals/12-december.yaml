@@ -131,7 +131,7 @@
   passageRef: Malachi 3:1-3
   passageText: "“Behold, I send my messenger, and he will prepare the way before me; and the Lord, whom you seek, will suddenly come to his temple; and the messenger of the covenant, whom you desire, behold, he comes!” says Yahweh of Armies. But who can endure the day of his coming? And who will stand when he appears? For he is like a refiner’s fire, and like launderers’ soap; and he will sit as a refiner and purifier of silver, and he will purify the sons of Levi, and refine them as gold and silver; and they shall offer to Yahweh offerings in righteousness."
   reflection: |
-    The people of Malachi’s day had been asking where the God of justice was. They wanted him to come and deal with the wicked, by whom they meant other people. The prophet has good news: the Lord they are seeking will come, and suddenly. Then he asks whether they have thought this through. God intends to start at the temple, with his own priests, who have been offering him the animals that nobody else wanted.
+    Malachi’s neighbors had been asking where the God of justice was. They wanted him to come and deal with the wicked, by whom they meant other people. The prophet has good news: the Lord they are seeking will come, and suddenly. Then he asks whether they have thought this through. God intends to start at the temple, with his own priests, who have been offering him the animals that nobody else wanted.
 
     He will be “like a refiner’s fire, and like launderers’ soap.” Neither sounds comfortable. But you only refine what you know to be silver, and you only scrub a garment that you mean to wear again. Both are ways of keeping something. And the refiner, Malachi says, “will sit.” This is slow, attentive work, done at close range by someone who has no intention of losing any of the metal.
 
@@ -165,7 +165,7 @@
 
     Most of us favor one of the pair. If you are quick with the truth, ask for mercy to go with it. If you keep the peace by swallowing everything, ask for the courage to be honest. You can learn both from the way God speaks to you.
   actionStep: >-
-    Think of a conversation you are dreading. Be silent before God for two minutes, then choose one true thing and one merciful thing that you could say.
+    Before your next difficult conversation, be silent with God for two minutes. Then choose one true thing and one merciful thing that you could say.
   promptId: growth-23
 
 - date: 12-13
@@ -244,7 +244,7 @@
   passageRef: Isaiah 9:6-7
   passageText: "For a child is born to us. A son is given to us; and the government will be on his shoulders. His name will be called Wonderful Counselor, Mighty God, Everlasting Father, Prince of Peace. Of the increase of his government and of peace there shall be no end, on David’s throne, and on his kingdom, to establish it, and to uphold it with justice and with righteousness from that time on, even forever. The zeal of Yahweh of Armies will perform this."
   reflection: |
-    Isaiah has just described a bonfire. The boots of marching soldiers and their bloodstained uniforms are being burned, because nobody will need them again. To people in the path of the Assyrian army, it must have sounded wonderful, and they would want to know what mighty force could bring it about. His explanation is a birth announcement: “For a child is born to us.”
+    One verse before this promise, Isaiah describes a bonfire. The boots of marching soldiers and their bloodstained uniforms are being burned, because nobody will need them again. To people in the path of the Assyrian army, it must have sounded wonderful, and they would want to know what mighty force could bring it about. His explanation is a birth announcement: “For a child is born to us.”
 
     The names that follow are far too large for any cradle, and too large for any king that Judah ever had. This ruler will know what to do, and he will have the strength to do it. He will care for his people like a father who never dies. His peace will keep spreading, because it rests on justice. Only a few lines earlier, the people had an oppressor’s rod across their own shoulders. Now the weight has moved: “the government will be on his shoulders.”
 
@@ -343,7 +343,7 @@
   passageRef: Luke 2:8-12
   passageText: "There were shepherds in the same country staying in the field, and keeping watch by night over their flock. Behold, an angel of the Lord stood by them, and the glory of the Lord shone around them, and they were terrified. The angel said to them, “Don’t be afraid, for behold, I bring you good news of great joy which will be to all the people. For there is born to you today, in David’s city, a Savior, who is Christ the Lord. This is the sign to you: you will find a baby wrapped in strips of cloth, lying in a feeding trough.”"
   reflection: |
-    The first people to hear that Christ was born were working the night shift. They were out in a field with their sheep, expecting nothing but morning, when the dark blazed up around them and they were terrified. So the first words of the Christmas message are the ones that frightened people need: “Don’t be afraid.”
+    News that Christ was born came first to people working the night shift. They were out in a field with their sheep, expecting nothing but morning, when the dark blazed up around them and they were terrified. So the first words of the Christmas message are the ones that frightened people need: “Don’t be afraid.”
 
     A birth announcement usually says that a child has been born to his parents. This one says, “there is born to you today.” He is theirs, these men whose names we never learn, and the joy is for “all the people,” which leaves nobody outside it. The titles are as high as titles go: Savior, Christ, the Lord. And the sign by which they will know him is a feeding trough. Shepherds would never have been let into a palace, but they knew their way around a place like that. They could go in their work clothes.
 
