@@ -12,15 +12,20 @@ const RAW_INPUT = [...RAW_FORMAT, '-i', 'pipe:0'];
 const RAW_OUTPUT = [...RAW_FORMAT, 'pipe:1'];
 const CONTAINER_ARGS = ['-movflags', '+faststart', '-fflags', '+bitexact'];
 
+class MissingToolError extends Error {
+  constructor(command) {
+    super(`${command} was not found on PATH. Install it; see docs/audio.md.`);
+    this.name = 'MissingToolError';
+  }
+}
+
 /** Runs `command` with `inputSamples` on stdin and returns its stdout and stderr as Buffers. */
 function runTool(command, args, inputSamples) {
   const result = spawnSync(command, args, { input: inputSamples, maxBuffer: MAX_OUTPUT_BYTES });
-  if (result.error?.code === 'ENOENT') {
-    throw new Error(`${command} was not found on PATH. Install it; see docs/audio.md.`);
-  }
-  if (result.error) throw result.error;
+  if (result.error?.code === 'ENOENT') throw new MissingToolError(command);
   if (result.status !== 0) {
-    throw new Error(`${command} exited with status ${result.status}: ${result.stderr}`);
+    const reason = result.signal ?? result.status ?? result.error.message;
+    throw new Error(`${command} failed (${reason}): ${result.stderr}`);
   }
   return result;
 }
@@ -112,6 +117,7 @@ function synthesizeSpeech(text) {
 
 module.exports = {
   AAC_FRAME_SAMPLES,
+  MissingToolError,
   SAMPLE_RATE,
   applyFilters,
   decodeAudio,
@@ -121,4 +127,5 @@ module.exports = {
   normalizeLoudness,
   runTool,
   synthesizeSpeech,
+  withTemporaryFile,
 };

@@ -91,7 +91,6 @@ module.exports = {
   addEvent,
   applyBandPass,
   applyLowPass,
-  calculateRms,
   createBandNoise,
   createRandom,
   createSignal,
