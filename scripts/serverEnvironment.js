@@ -12,7 +12,7 @@ const INSTALL_COMMAND =
 // Exits with 1 unless the runtime and dev packages can be found. Importing them would be slower.
 const PACKAGE_CHECK = `
 import importlib.util, sys
-names = ["alembic", "flask", "flask_cors", "psycopg", "pytest", "sqlalchemy", "websockets"]
+names = ["alembic", "brotli", "flask", "flask_cors", "psycopg", "pytest", "sqlalchemy", "websockets"]
 sys.exit(not all(map(importlib.util.find_spec, names)))
 `;
 

@@ -9,6 +9,7 @@ from stillbrook.auth import routes as auth_routes
 from stillbrook.auth.tokens import configure_tokens
 from stillbrook.backup import routes as backup_routes
 from stillbrook.catalog import routes as catalog_routes
+from stillbrook.catalog.middleware import UnchangedCatalogMiddleware
 from stillbrook.resources import attach_resources, create_resources
 from stillbrook.settings import Settings, load_settings
 
@@ -20,8 +21,9 @@ def create_app(settings: Settings | None = None) -> Flask:
     attach_resources(app, create_resources(settings))
     configure_tokens(app, settings)
     register_error_handlers(app)
-    app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
-        app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=0
+    app.wsgi_app = UnchangedCatalogMiddleware(  # type: ignore[method-assign]
+        ProxyFix(app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=0),
+        settings.catalog_output_directory,
     )
     return app
 

@@ -25,15 +25,15 @@ def get_catalog(query: CatalogQuery) -> Response:
     if query.since and updated_at <= query.since:
         return Response(status=204, headers={"Cache-Control": "no-cache"})
 
-    accepts_gzip = request.accept_encodings["gzip"] > 0
+    encoding = request.accept_encodings.best_match(storage.COMPRESSED_CATALOG_FILES)
     response = send_from_directory(
         directory,
-        storage.COMPRESSED_CATALOG_FILE if accepts_gzip else storage.CATALOG_FILE,
+        storage.COMPRESSED_CATALOG_FILES[encoding] if encoding else storage.CATALOG_FILE,
         mimetype="application/json",
         download_name=storage.CATALOG_FILE,
     )
-    if accepts_gzip:
-        response.content_encoding = "gzip"
+    if encoding:
+        response.content_encoding = encoding
     response.vary.add("Accept-Encoding")
     return response
 

@@ -4,14 +4,18 @@ import gzip
 import os
 import uuid
 from datetime import datetime
+from functools import lru_cache
 from pathlib import Path
+
+import brotli
 
 from stillbrook.api.schemas import format_timestamp
 from stillbrook.catalog.build import AUDIO_HASH_LENGTH
 from stillbrook.catalog.schemas import Catalog
 
 CATALOG_FILE = "catalog.json"
-COMPRESSED_CATALOG_FILE = "catalog.json.gz"
+# By content encoding, smallest first.
+COMPRESSED_CATALOG_FILES = {"br": "catalog.json.br", "gzip": "catalog.json.gz"}
 # A copy of the catalog's updatedAt, so that a 204 reply never reads the catalog.
 UPDATED_AT_FILE = "updated-at.txt"
 AUDIO_DIRECTORY = "audio"
@@ -19,10 +23,18 @@ AUDIO_DIRECTORY = "audio"
 
 def read_updated_at(output_directory: Path) -> datetime | None:
     """Return the published catalog's updatedAt, or None if nothing is published."""
+    path = output_directory / UPDATED_AT_FILE
     try:
-        return datetime.fromisoformat((output_directory / UPDATED_AT_FILE).read_text("ascii"))
+        status = path.stat()
     except FileNotFoundError:
         return None
+    return read_timestamp_file(path, version=(status.st_ino, status.st_mtime_ns))
+
+
+@lru_cache(maxsize=1)
+def read_timestamp_file(path: Path, version: tuple[int, int]) -> datetime:
+    """`version` is only part of the cache key: a replaced file is read again."""
+    return datetime.fromisoformat(path.read_text("ascii"))
 
 
 def is_published(output_directory: Path, catalog: Catalog) -> bool:
@@ -44,7 +56,8 @@ def write_catalog(output_directory: Path, catalog: Catalog, audio_paths: dict[st
 
     content = catalog.model_dump_json().encode()
     updated_at = format_timestamp(catalog.updated_at).encode()
-    write_atomically(output_directory / COMPRESSED_CATALOG_FILE, gzip.compress(content, mtime=0))
+    write_atomically(output_directory / COMPRESSED_CATALOG_FILES["br"], brotli.compress(content))
+    write_atomically(output_directory / COMPRESSED_CATALOG_FILES["gzip"], gzip.compress(content))
     write_atomically(output_directory / CATALOG_FILE, content)
     write_atomically(output_directory / UPDATED_AT_FILE, updated_at)
 

@@ -76,6 +76,8 @@ def read_entries(
 def parse_file(directory: Path, file: str) -> yaml.Node | Problem:
     try:
         text = (directory / file).read_text(encoding="utf-8-sig")
+        # Pasted text often holds these, and YAML does not accept one after a colon.
+        text = text.replace("\N{NO-BREAK SPACE}", " ")
         return yaml.compose(text, yaml.BaseLoader) or Problem(file, "The file is empty")
     except OSError as error:
         return Problem(file, f"Cannot read the file in {directory}: {error.strerror}")

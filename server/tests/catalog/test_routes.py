@@ -1,6 +1,7 @@
 import gzip
 import json
 
+import brotli
 import pytest
 
 from tests.support.api_client import get_error
@@ -25,12 +26,18 @@ def test_serves_the_published_catalog(api, catalog):
     assert api.send_request("GET", "/catalog").json == catalog
 
 
-def test_serves_the_compressed_copy_to_a_client_that_accepts_gzip(api, catalog):
-    response = api.send_request("GET", "/catalog", headers={"Accept-Encoding": "gzip, deflate"})
+@pytest.mark.parametrize(
+    ("accepted", "expected_encoding", "decompress"),
+    [("gzip, deflate", "gzip", gzip.decompress), ("gzip, deflate, br", "br", brotli.decompress)],
+)
+def test_serves_the_smallest_copy_that_the_client_accepts(
+    api, catalog, accepted, expected_encoding, decompress
+):
+    response = api.send_request("GET", "/catalog", headers={"Accept-Encoding": accepted})
 
-    assert response.content_encoding == "gzip"
+    assert response.content_encoding == expected_encoding
     assert "Accept-Encoding" in response.vary
-    assert json.loads(gzip.decompress(response.data)) == catalog
+    assert json.loads(decompress(response.data)) == catalog
 
 
 def test_serves_plain_json_to_a_client_that_refuses_gzip(api, catalog):
@@ -54,6 +61,13 @@ def test_since_is_compared_with_updated_at(api, since, expected_status):
     response = api.send_request("GET", "/catalog", query_string={"since": since})
 
     assert response.status_code == expected_status
+
+
+def test_the_current_updated_at_does_not_bypass_other_routes(api, catalog):
+    query = f"?since={catalog['updatedAt']}"
+
+    assert api.send_request("POST", f"/catalog{query}").status_code == 405
+    assert api.send_request("GET", f"/backup/journal{query}").status_code == 401
 
 
 def test_a_running_api_serves_a_later_publish(api, editor, catalog):

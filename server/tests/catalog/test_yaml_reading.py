@@ -92,6 +92,13 @@ def test_an_unambiguous_comment_changes_nothing(editor, old, new):
     assert editor.publish_catalog() == expected
 
 
+def test_a_pasted_no_break_space_reads_as_a_space(editor):
+    expected = editor.publish_catalog()
+    editor.write_file(VERSES, editor.read_file(VERSES).replace(" ", "\N{NO-BREAK SPACE}"))
+
+    assert editor.publish_catalog() == expected
+
+
 def test_files_that_the_operating_system_adds_are_ignored(editor):
     expected = editor.publish_catalog()
     editor.write_file("devotionals/.DS_Store", "")
