@@ -50,13 +50,14 @@ def define_operation(
     def decorate_view(view: View) -> Callable[..., Response]:
         @wraps(view)
         def handle_request(**arguments: Any) -> Response:
+            # Read first: a proxy that is still sending the body turns an early 401 into a 502.
+            data = read_body(max_body_bytes) if body else b""
             if authenticated:
                 arguments["identity"] = authenticate_request()
             if query:
                 arguments["query"] = validate_input(query, request.args.to_dict())
             if body:
-                document = parse_json_object(read_body(max_body_bytes))
-                arguments["body"] = validate_input(body, document)
+                arguments["body"] = validate_input(body, parse_json_object(data))
             return build_response(view(**arguments), success_status)
 
         vars(handle_request)["operation"] = Operation(responses, errors, body, query, authenticated)

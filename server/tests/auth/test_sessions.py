@@ -1,3 +1,4 @@
+import io
 from datetime import timedelta
 
 import jwt
@@ -23,6 +24,14 @@ def refresh_token(phone):
 @pytest.mark.parametrize(("method", "path"), PROTECTED_ROUTES)
 def test_a_protected_route_needs_a_token(api, method, path):
     assert get_error(api.send_request(method, path)) == (401, "unauthorized")
+
+
+def test_the_body_is_read_before_a_401_so_that_a_proxy_can_relay_it(api):
+    stream = io.BytesIO(b" " * 1_000_000)
+
+    response = api.send_request("PUT", "/backup/journal", input_stream=stream)
+
+    assert (response.status_code, stream.tell()) == (401, 1_000_000)
 
 
 @pytest.mark.parametrize(("key", "algorithm"), [("k" * 32, "HS256"), (None, "none")])
