@@ -5,16 +5,6 @@ export const WIDGET_LINKS = {
   anxious: 'stillbrook://anxious',
 };
 
-/** `formatDate` turns a local date into the label that marks a verse from an earlier day. */
-export function buildWidgetVerses(verses, formatDate) {
-  return verses.map(({ date, reference, text }) => ({
-    date,
-    dateLabel: formatDate(date),
-    reference,
-    text,
-  }));
-}
-
 /**
  * Returns the verse of `localDate`, else the most recent earlier one with `isFallback` set, else
  * null. `widgetVerses` is in ascending date order.
