@@ -1,5 +1,6 @@
 import { getLatestVerse, listVersesFrom } from '../db/verses';
 import { addLocalDays, toLocalDate } from '../domain/localDate';
+import { formatReference } from '../i18n/format';
 
 /**
  * Returns up to `limit` verses in ascending date order, starting with the most recent one before
@@ -8,5 +9,10 @@ import { addLocalDays, toLocalDate } from '../domain/localDate';
 export async function listUpcomingVerses(database, limit) {
   const yesterday = addLocalDays(toLocalDate(new Date()), -1);
   const firstVerse = await getLatestVerse(database, yesterday);
-  return listVersesFrom(database, firstVerse?.date ?? yesterday, limit);
+  const verses = await listVersesFrom(database, firstVerse?.date ?? yesterday, limit);
+  return verses.map(({ date, reference, text }) => ({
+    date,
+    reference: formatReference(reference),
+    text,
+  }));
 }

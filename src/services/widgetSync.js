@@ -1,18 +1,17 @@
-import { format } from 'date-fns/format';
-
-import { parseLocalDate } from '../domain/localDate';
-import { buildWidgetVerses } from '../domain/widgetVerses';
+import { formatLocalDate } from '../i18n/format';
 import { createCoalescedTask } from './coalescedTask';
 import { listUpcomingVerses } from './upcomingVerses';
 
 const VERSE_LIMIT = 90;
 
-const formatDate = (localDate) => format(parseLocalDate(localDate), 'MMM d');
-
 /** Gives the home screen widgets enough verses to change daily while the app stays closed. */
 export function createWidgetSync({ database, device, events, runInBackground }) {
   async function listWidgetVerses() {
-    return buildWidgetVerses(await listUpcomingVerses(database, VERSE_LIMIT), formatDate);
+    const verses = await listUpcomingVerses(database, VERSE_LIMIT);
+    return verses.map((verse) => ({
+      ...verse,
+      dateLabel: formatLocalDate(verse.date, 'shortMonthDay'),
+    }));
   }
 
   const updateWidgets = createCoalescedTask(async () =>

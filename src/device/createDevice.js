@@ -1,0 +1,43 @@
+import { randomUUID } from 'expo-crypto';
+
+import { appState } from './appState';
+import { audio } from './audio';
+import { audioFiles } from './audioFiles';
+import { authentication } from './authentication';
+import { display } from './display';
+import { haptics } from './haptics';
+import { network } from './network';
+import { notifications } from './notifications';
+import { push } from './push';
+import { reportError } from './reportError';
+import { secureStorage } from './secureStorage';
+import { createServerConnection } from './server';
+import { sharing } from './sharing';
+import { openDatabase } from './sqlite';
+import { timePicker } from './timePicker';
+import { watch } from './watch';
+import { widgets } from './widgets';
+
+/** The phone's adapters, as `createServices` takes them. */
+export function createDevice(serverUrls) {
+  return {
+    ...createServerConnection(serverUrls),
+    createId: randomUUID,
+    openDatabase,
+    reportError,
+    appState,
+    audio,
+    audioFiles,
+    authentication,
+    display,
+    haptics,
+    network,
+    notifications,
+    push,
+    secureStorage,
+    sharing,
+    timePicker,
+    watch,
+    widgets,
+  };
+}

@@ -1,0 +1,36 @@
+import { isSessionCompleted } from '../domain/sessionLog';
+
+const CHECKPOINT_INTERVAL_SEC = 10;
+
+/**
+ * Keeps the one log of a timed session up to date. It saves at checkpoints, so that a killed app
+ * still leaves the log. A session that played nothing has none.
+ */
+export function createSessionRecorder({ sessionLogs, runInBackground }, { plannedSec, ...fields }) {
+  const log = sessionLogs.createLog(fields);
+  let playedSec = 0;
+  let savedSec = 0;
+
+  const isCompleted = (seconds) => isSessionCompleted(seconds, plannedSec);
+
+  function save() {
+    if (playedSec === savedSec) return;
+    savedSec = playedSec;
+    const progress = { playedSec, completed: isCompleted(playedSec) };
+    runInBackground(`save ${log.kind} log`, () => sessionLogs.saveProgress(log, progress));
+  }
+
+  return {
+    save,
+    getPlayedSec: () => playedSec,
+    getResult: () => ({ logId: log.id, playedSec, completed: isCompleted(playedSec) }),
+    setPlayedSec(seconds) {
+      playedSec = seconds;
+      const isCheckpoint =
+        savedSec === 0 ||
+        playedSec - savedSec >= CHECKPOINT_INTERVAL_SEC ||
+        isCompleted(playedSec) !== isCompleted(savedSec);
+      if (isCheckpoint) save();
+    },
+  };
+}
