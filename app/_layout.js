@@ -1,0 +1,48 @@
+import { Stack } from 'expo-router';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { FailureScreen } from '../src/components/FailureScreen';
+import { useNotificationHandling } from '../src/hooks/useNotificationHandling';
+import { useSettings } from '../src/hooks/useSettings';
+import { useTheme } from '../src/theme/ThemeProvider';
+
+/** Puts the tabs under a screen that a link opens from a cold start. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export function ErrorBoundary({ error, retry }) {
+  return <FailureScreen error={error} onRetry={retry} />;
+}
+
+export default function RootLayout() {
+  const { colors } = useTheme();
+  const { onboarded } = useSettings();
+  const isMotionReduced = useReducedMotion();
+  useNotificationHandling();
+
+  return (
+    <Stack
+      screenOptions={{
+        headerShown: false,
+        animation: isMotionReduced ? 'fade' : 'default',
+        contentStyle: { backgroundColor: colors.backgroundGradient[0] },
+      }}
+    >
+      <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
+      <Stack.Protected guard={!onboarded}>
+        <Stack.Screen name="onboarding/index" options={{ animation: 'fade' }} />
+        <Stack.Screen name="onboarding/length" />
+        <Stack.Screen name="onboarding/reminders" />
+      </Stack.Protected>
+      <Stack.Screen name="anxious" options={{ animation: 'fade', animationDuration: 150 }} />
+      <Stack.Screen name="breathe/session" options={{ animation: 'fade' }} />
+      <Stack.Screen
+        name="meditation/[id]"
+        // A swipe back would compete with the scrubber.
+        options={{
+          animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
+          gestureEnabled: false,
+        }}
+      />
+    </Stack>
+  );
+}

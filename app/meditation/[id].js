@@ -1,0 +1,32 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { CatalogPending } from '../../src/components/CatalogPending';
+import { NavigationHeader } from '../../src/components/NavigationHeader';
+import { MeditationClosing } from '../../src/components/player/MeditationClosing';
+import { Player } from '../../src/components/player/Player';
+import { QueryContent } from '../../src/components/QueryContent';
+import { Screen } from '../../src/components/Screen';
+import { useMeditation } from '../../src/hooks/useCatalog';
+import { useAutoplay, useMeditationSession } from '../../src/hooks/usePlayback';
+
+export default function MeditationScreen() {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams();
+  const query = useMeditation(id);
+  const session = useMeditationSession(id);
+  const meditation = session?.meditation ?? query.data;
+  useAutoplay(id, Boolean(query.data));
+
+  if (session?.result) return <MeditationClosing {...session} />;
+  if (meditation) return <Player meditation={meditation} />;
+  return (
+    <Screen header={<NavigationHeader />}>
+      <QueryContent query={query} skeleton={null}>
+        {() => (
+          <CatalogPending title={t('player.missing.title')} message={t('player.missing.message')} />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

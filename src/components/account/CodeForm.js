@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { CODE_LENGTH, normalizeCode } from '../../domain/signIn';
+import { useRequestCode, useVerifyCode } from '../../hooks/useSignIn';
+import { showToast } from '../../hooks/useToast';
+import { describeError } from '../../i18n/describeError';
+import { formatClock } from '../../i18n/format';
+import { Button } from '../Button';
+import { NavigationHeader } from '../NavigationHeader';
+import { Screen } from '../Screen';
+import { ScreenIntro } from '../ScreenIntro';
+import { TextField } from '../TextField';
+
+/** `request` is the `{email, resendAtMs}` of the code that was sent. */
+export function CodeForm({ request, onResent, onBack }) {
+  const { t } = useTranslation();
+  const [code, setCode] = useState('');
+  const { verify, resendInSec } = useVerifyCode(request);
+  const resend = useRequestCode((nextRequest) => {
+    setCode('');
+    onResent(nextRequest);
+    showToast(t('account.code.resent'));
+  });
+  const error = resend.error ?? verify.error;
+
+  function updateCode(text) {
+    const nextCode = normalizeCode(text);
+    if (nextCode === code) return;
+    setCode(nextCode);
+    resend.clearError();
+    verify.clearError();
+    if (nextCode.length === CODE_LENGTH) verify.run(nextCode);
+  }
+
+  function resendCode() {
+    verify.clearError();
+    resend.run(request.email);
+  }
+
+  return (
+    <Screen
+      avoidsKeyboard
+      header={<NavigationHeader onClose={onBack} />}
+      footer={
+        <Button
+          label={t('account.code.submit')}
+          isBusy={verify.isPending}
+          onPress={() => verify.run(code)}
+        />
+      }
+    >
+      <ScreenIntro
+        title={t('account.code.title')}
+        message={t('account.code.message', { email: request.email })}
+      />
+      <TextField
+        autoFocus
+        variant="figure"
+        label={t('account.code.field')}
+        value={code}
+        errorMessage={error && describeError(error)}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        onChangeText={updateCode}
+        style={styles.code}
+      />
+      <Button
+        label={
+          resendInSec > 0
+            ? t('account.code.resendIn', { time: formatClock(resendInSec) })
+            : t('account.code.resend')
+        }
+        variant="text"
+        disabled={resendInSec > 0}
+        isBusy={resend.isPending}
+        onPress={resendCode}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { minHeight: 64, textAlign: 'center', letterSpacing: 12 },
+});

@@ -1,0 +1,22 @@
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+
+import { Root } from './Root';
+
+/**
+ * Registers the root component and the handlers that the system may call with no screen open.
+ * `overlay` is rendered above every screen.
+ */
+export function registerApp(services, overlay) {
+  services.runInBackground('keep splash screen', preventAutoHideAsync);
+  services.device.notifications.setBackgroundHandler((event) =>
+    services.runInBackground('handle notification event', () =>
+      services.reminders.handleEvent(event),
+    ),
+  );
+  services.widgetSync.registerHeadlessTask();
+
+  registerRootComponent(function App() {
+    return <Root services={services} overlay={overlay} />;
+  });
+}
