@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { CALM_PATTERN, planSession } from '../../src/domain/breathing';
 import { toLocalDate } from '../../src/domain/localDate';
+import { createEmitter } from './emitter';
 
 function createLogId() {
   const randomDigit = () => Math.floor(Math.random() * 16).toString(16);
@@ -11,11 +12,11 @@ function createLogId() {
 /** A watch with an outbox. The functions after `subscribe` are for the dev panel and tests. */
 export function createFakeWatch() {
   const store = createStore(() => ({ isConnected: true, context: null, outbox: [], history: [] }));
-  const listeners = new Set();
+  const { subscribe, emit } = createEmitter();
 
   function updateAndNotify(changes) {
     store.setState(changes);
-    if (store.getState().isConnected) listeners.forEach((listener) => listener());
+    if (store.getState().isConnected) emit();
   }
 
   function enqueueMessage(message) {
@@ -34,10 +35,7 @@ export function createFakeWatch() {
     async acknowledgeLogs(ids) {
       store.setState(({ outbox }) => ({ outbox: outbox.filter(({ id }) => !ids.includes(id)) }));
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
 
     store,
     setConnected: (isConnected) => updateAndNotify({ isConnected }),
