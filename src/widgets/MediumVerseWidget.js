@@ -60,8 +60,13 @@ const styles = {
     paddingVertical: VERTICAL_PADDING,
     borderRadius: radius.medium,
   },
-  texts: { width: 'match_parent', height: 0, flex: 1 },
+  texts: { width: 'match_parent', height: 0, flex: 1, justifyContent: 'center' },
   verse: { color: widgetColors.text, fontFamily: widgetFonts.verse },
-  reference: { color: widgetColors.text, fontFamily: widgetFonts.label, fontSize: 12 },
+  reference: {
+    color: widgetColors.text,
+    fontFamily: widgetFonts.label,
+    fontSize: 12,
+    marginTop: 2,
+  },
   buttons: { width: 'match_parent', flexDirection: 'row', flexGap: spacing.sm },
 };
