@@ -62,7 +62,7 @@
   reflection: |
     Counting is one of the first things we learn, yet this psalm asks God for lessons in it. The prayer, which bears the name of Moses, has been looking steadily at how short life is. People spring up like grass in the morning and fade by evening, while God remains from one generation to the next. Everyone knows this, and somehow we go on living as though our supply of days had no end.
 
-    You might expect such thoughts to end in a vow to work faster. The psalmist asks for “a heart of wisdom,” cries out over how long the trouble has lasted, and then makes a request as homely as breakfast: “Satisfy us in the morning with your loving kindness.” He wants to be full before the day starts. Since the days are few, he would like to be glad in them.
+    With so little time in hand, the psalmist asks for “a heart of wisdom,” cries out over how long the trouble has lasted, and then makes a request as homely as breakfast: “Satisfy us in the morning with your loving kindness.” He wants to be full before the day starts. Since the days are few, he would like to be glad in them.
 
     A person who already feels loved spends time differently. Less of it goes to proving things or keeping up a grudge, and more is left for whoever is in the room. You have been handed this one day. Who should get the best part of it?
   actionStep: >-
@@ -276,7 +276,7 @@
 
     The prophet describes where their choice will lead. They want speed, and they will find that their pursuers are fast too. Soon a thousand will be running from one, until what is left of them stands like a lone flag on a hill. Anyone who has tried to outrun a fear knows how well it keeps up.
 
-    After such a refusal, we brace for the next sentence. It reads, “Therefore Yahweh will wait, that he may be gracious to you.” God lets them gallop off, and remains ready for the day they come back exhausted. Your horses may be longer hours, or one more backup plan. Planning has its place, but if you have been too hurried to pray about the thing you are hurrying for, you can turn around now. He has been waiting to be kind.
+    God’s response to this refusal is one of the gentlest sentences in Isaiah: “Therefore Yahweh will wait, that he may be gracious to you.” God lets them gallop off, and remains ready for the day they come back exhausted. Your horses may be longer hours, or one more backup plan. Planning has its place, but if you have been too hurried to pray about the thing you are hurrying for, you can turn around now. He has been waiting to be kind.
   actionStep: >-
     Walk from one room to another at half your usual speed, repeating “returning and rest.” When you arrive, ask God about the matter that feels most urgent.
   promptId: growth-07

@@ -90,7 +90,7 @@
   reflection: |
     Daniel’s enemies could set their trap only because they knew his schedule. They had searched his work for corruption and found none. So they persuaded the king to ban prayer to anyone but himself for thirty days, confident that the old man would be at his window at the usual times.
 
-    He was. Knowing that the decree was signed, and knowing about the lions, Daniel went home, faced the city he had been taken from in his youth, and knelt. He even “gave thanks.” The story explains his courage in four small words: “as he did before.” He had no heroic decision to work himself up to that afternoon. It had been made gradually, three times a day, across decades when nothing much seemed to depend on it.
+    He was. Knowing that the decree was signed, and knowing about the lions, Daniel went home, faced the city he had been taken from in his youth, and knelt. He even “gave thanks.” The story explains his courage in four small words: “as he did before.” He had no heroic decision to work himself up to. It had been made gradually, three times a day, across decades when nothing much seemed to depend on it.
 
     We sometimes worry that praying at fixed times will make prayer mechanical, and on some days it will feel that way. But a habit can carry you when fear has scattered your thoughts and you have no inspiration to draw on. An unremarkable few minutes today, in the same chair as yesterday, are wearing a path that you will be able to find in the dark.
   actionStep: >-
@@ -133,11 +133,11 @@
   reflection: |
     If you want to know what love is, John advises against starting with your own. Ours rises and falls with sleep and circumstances, and we could study it for a long time and come away discouraged. “In this is love, not that we loved God, but that he loved us.” He points to something that happened out in the open, which no mood of ours can undo. God sent his only Son, to deal with our sins and so that we might live.
 
-    We might expect the next line to say that we should love God in return. John sends the love sideways: “we also ought to love one another.” He is writing to a church that has been through a painful split, where fine claims about knowing God had been paired with coldness toward actual people. Nobody has seen God, he reminds them. But where Christians care for each other, the unseen God is at home, and his love arrives at what it set out to do.
+    Then John sends that love sideways, toward the people next to us: “we also ought to love one another.” He is writing to a church that has been through a painful split, where fine claims about knowing God had been paired with coldness toward actual people. Nobody has seen God, he reminds them. But where Christians care for each other, the unseen God is at home, and his love arrives at what it set out to do.
 
     When you run short of affection for someone, straining seldom produces more. Go back and consider how you have been treated. You are only being asked to hand on what you were given.
   actionStep: >-
-    Say, “God loved me first,” and think of one person you find tiring. Say, “God loved them first, too,” and do them one small favor.
+    Say, “God loved me first,” and think of one person you find tiring. Say, “God loved them first, too,” and send them one friendly sentence.
   promptId: gratitude-14
 
 - date: 02-11
@@ -180,7 +180,7 @@
     The song celebrates two human lovers, and Jews and Christians have long heard in it God’s devotion to his people as well. Whether or not romance is part of your life, you have been loved like this. Christ went down into the deep water of death for you, and the flame was still burning when he came up. It cannot be bought, so you may as well receive it.
   actionStep: >-
     Light a candle, or picture one. Name the waters that have risen in your life, and after each say, “Many waters can’t quench love.”
-  promptId: gratitude-27
+  promptId: gratitude-15
 
 - date: 02-14
   title: Patient and Kind in Corinth
@@ -258,7 +258,7 @@
   passageRef: Mark 4:37-41
   passageText: "A big wind storm arose, and the waves beat into the boat, so much that the boat was already filled. He himself was in the stern, asleep on the cushion, and they woke him up, and told him, “Teacher, don’t you care that we are dying?” He awoke, and rebuked the wind, and said to the sea, “Peace! Be still!” The wind ceased, and there was a great calm. He said to them, “Why are you so afraid? How is it that you have no faith?” They were greatly afraid, and said to one another, “Who then is this, that even the wind and the sea obey him?”"
   reflection: |
-    Mark remembers the cushion. With the waves coming over the side and experienced fishermen sure that they are about to drown, Jesus is in the stern with his head on it, sound asleep after a long day of teaching. The crossing had been his idea. They are in this storm because they did what he said.
+    Mark even mentions the cushion. With the waves coming over the side and experienced fishermen sure that they are about to drown, Jesus is in the stern with his head on it, sound asleep after a long day of teaching. The crossing had been his idea. They are in this storm because they did what he said.
 
     What they shout at him is more accusation than prayer: “Teacher, don’t you care that we are dying?” Fear moves quickly from the size of the waves to doubts about his heart. Jesus gets up and deals with the wind first. Only when the water is flat and everyone is safe does he ask about their faith, and he goes on teaching these same frightened men for the rest of the Gospel. They are left with a better question than the one they began with: “Who then is this?”
 
@@ -371,9 +371,9 @@
   passageRef: Hebrews 4:14-16
   passageText: "Having then a great high priest who has passed through the heavens, Jesus, the Son of God, let’s hold tightly to our confession. For we don’t have a high priest who can’t be touched with the feeling of our infirmities, but one who has been in all points tempted like we are, yet without sin. Let’s therefore draw near with boldness to the throne of grace, that we may receive mercy and may find grace for help in time of need."
   reflection: |
-    Once a year, Israel’s high priest went behind the curtain into the holiest place, and everyone else waited outside. The letter to the Hebrews says that Jesus has gone further, “through the heavens,” into the very presence of God. You might suppose that someone so exalted would lose touch with life down here.
+    Once a year, Israel’s high priest went behind the curtain into the holiest place, and everyone else waited outside. The letter to the Hebrews says that Jesus has gone further, “through the heavens,” into the very presence of God. Can someone so exalted still be in touch with life down here?
 
-    The writer heads off that thought at once. His readers are tired, some are close to giving up, and he has just told them that nothing is hidden from God’s sight. Now he assures them that the one who represents them has been “in all points tempted like we are.” Jesus has been hungry, misunderstood and in anguish over what lay ahead. Because he never gave in, he knows how heavy the pressure can become. When he sees your weakness, he remembers what it felt like.
+    The writer answers at once. His readers are tired, some are close to giving up, and he has just told them that nothing is hidden from God’s sight. Now he assures them that the one who represents them has been “in all points tempted like we are.” Jesus has been hungry, misunderstood and in anguish over what lay ahead. Because he never gave in, he knows how heavy the pressure can become. When he sees your weakness, he remembers what it felt like.
 
     So the people who used to wait outside are told to “draw near with boldness.” The moment named for coming is the “time of need,” which is just when we are most inclined to stay away. We would prefer to get over the struggle and report back afterward. Come in the middle of it, while help is of some use.
   actionStep: >-
@@ -385,7 +385,7 @@
   passageRef: Hosea 2:14-15
   passageText: "Therefore behold, I will allure her, and bring her into the wilderness, and speak tenderly to her. I will give her vineyards from there, and the valley of Achor for a door of hope; and she will respond there, as in the days of her youth, and as in the day when she came up out of the land of Egypt."
   reflection: |
-    God has been listing Israel’s betrayals like a wounded husband, ending with the saddest one, that she forgot him. Then comes the word “Therefore,” and we wait for the sentence to be passed. He says that he will win her heart again.
+    God has been listing Israel’s betrayals like a wounded husband, ending with the saddest one, that she forgot him. Twice already the word “Therefore” has introduced a penalty. This third time, it introduces a plan to win her heart again.
 
     He plans to take her back to the wilderness, where they began. In those first days after Egypt she had no vineyards and no other gods to thank for them, and she was learning to rely on him. Away from all the distractions, he will “speak tenderly to her.” He even names a spot on the route. The valley of Achor, or Trouble, was where Israel’s arrival in the land had been marred by theft, defeat and a heap of stones over a grave. Nobody would have wanted to revisit it. God says that he will make it “a door of hope.”
 

@@ -62,7 +62,7 @@
   reflection: |
     Walking in the light cannot mean never sinning, because John says that the people who walk there are being cleansed from sin as they go. It means living where things can be seen. Some in his day were claiming to be beyond all that, and he tells them bluntly that they are fooling themselves. He does not suggest that they have fooled anyone else.
 
-    The alternative is simple: “If we confess our sins.” We call the thing what God calls it, without the usual explanations. And the outcome is certain, for he is “faithful and righteous to forgive.” We might have expected John to say that God is lenient, which would leave us wondering about his mood. He rests our pardon on God’s reliability and on the blood of Jesus, and neither of those varies from day to day.
+    The alternative is simple: “If we confess our sins.” We call the thing what God calls it, without the usual explanations. And the outcome is certain, for he is “faithful and righteous to forgive.” Mere leniency would leave us wondering about God’s mood. John rests our pardon on God’s reliability and on the blood of Jesus, and neither of those varies from day to day.
 
     One result comes as a surprise. Step into the light, John says, and “we have fellowship with one another.” Keeping up appearances is lonely, since any affection we receive seems to be addressed to someone else. When one person admits to being a sinner in need of mercy, others often breathe out and move a little closer.
   actionStep: >-
@@ -173,7 +173,7 @@
   passageRef: 2 Samuel 9:6-8
   passageText: "Mephibosheth, the son of Jonathan, the son of Saul, came to David, and fell on his face, and showed respect. David said, “Mephibosheth.” He answered, “Behold, your servant!” David said to him, “Don’t be afraid; for I will surely show you kindness for Jonathan your father’s sake, and will restore to you all the land of Saul your father. You will eat bread at my table continually.” He bowed down, and said, “What is your servant, that you should look at such a dead dog as I am?”"
   reflection: |
-    A summons from the king could mean only one thing to the grandson of Saul. New dynasties got rid of the old one’s heirs. Mephibosheth had been five years old when his father and grandfather died in battle, and a fall during the family’s flight had left him unable to walk properly. He had lived ever since in someone else’s house, far from the capital. Now he lies face down before David.
+    A summons from the king could mean only one thing to the grandson of Saul. New dynasties got rid of the old one’s heirs. Mephibosheth had been five years old when his father and grandfather died in battle, and a fall during the family’s flight had left him unable to walk properly. David’s messengers found him living in someone else’s house, far from the capital. Now he lies face down before David.
 
     The king says his name, and then, “Don’t be afraid.” Long ago David made a promise to his friend Jonathan, and he has been searching for someone to keep it to. Jonathan’s son will have the family land back, and more than that: “You will eat bread at my table continually.” Mephibosheth can only call himself “a dead dog.” David does not stay to debate it. He starts making the arrangements, and the chapter ends with the man eating among the king’s sons.
 
@@ -187,7 +187,7 @@
   passageRef: Luke 7:44-48
   passageText: "Turning to the woman, he said to Simon, “Do you see this woman? I entered into your house, and you gave me no water for my feet, but she has wet my feet with her tears, and wiped them with the hair of her head. You gave me no kiss, but she, since the time I came in, has not ceased to kiss my feet. You didn’t anoint my head with oil, but she has anointed my feet with ointment. Therefore I tell you, her sins, which are many, are forgiven, for she loved much. But one to whom little is forgiven, loves little.” He said to her, “Your sins are forgiven.”"
   reflection: |
-    Simon has been staring at her all through dinner, so it is an odd question for Jesus to ask: “Do you see this woman?” What Simon has seen is a reputation. She has come uninvited into his house, wept over his guest’s feet and let down her hair to dry them, and he has concluded that a real prophet would have pulled away.
+    Simon has already formed his opinion of her, so it is an odd question for Jesus to ask: “Do you see this woman?” What Simon has seen is a reputation. She has come uninvited into his house, wept over his guest’s feet and let down her hair to dry them, and he has concluded that a real prophet would have pulled away.
 
     Jesus, facing her while he talks to him, goes through the evening item by item. Simon provided no water, no kiss of greeting and no oil. She has supplied all three in her own fashion, and has turned out to be the true host. He has just told a story about two canceled debts, in which the one who was let off more loved more. Her extravagance is how forgiveness looks once it has sunk in. Then he says it to her directly, with the whole table listening: “Your sins are forgiven.”
 
@@ -208,7 +208,7 @@
 
     You may feel that your faith is giving off more smoke than light at present. Christ has no plans to replace you with someone brighter. And as he tends you, he will teach you to lower your voice around other people’s bruises.
   actionStep: >-
-    Think of someone who seems close to their limit. Take one small demand off them today, or send a gentle word that asks for nothing.
+    Think of someone who seems close to their limit. Tell them that something you asked of them can wait, or send a gentle word that asks for nothing.
   promptId: scripture-09
 
 - date: 03-16
@@ -303,7 +303,7 @@
   reflection: |
     The room still smelled of perfume when the criticism began. A woman had come in during a meal at Bethany, broken open a jar of nard worth most of a year’s wages and poured it all over Jesus’ head. Some of the guests did the arithmetic aloud. Think what that could have done for the poor.
 
-    “Leave her alone,” says Jesus. He takes it for granted that they should help the poor, and points out that they can do so any day they like. But he is about to die, and of all the people at the table, she has done something that fits the hour. There will be no time to anoint his body properly on the day itself. Whether or not she understood that, he receives her gift as his burial rite and promises that it will be told all over the world. By reading of her today, you are part of that promise.
+    “Leave her alone,” says Jesus. He takes it for granted that they should help the poor, and points out that they can do so any day they like. But he is about to die, and of all the people at the table, she has done something that fits the hour. In Mark’s account, the women who bring spices to his tomb will arrive too late to use them. Whether or not she knew what was coming, he receives her gift as his burial rite and promises that it will be told all over the world. By reading of her today, you are part of that promise.
 
     His praise for her is wonderfully modest: “She has done what she could.” She could not stop the plot or prevent the cross. Often we cannot change what is coming for someone we love, either. We can still bring what we have, while there is time.
   actionStep: >-

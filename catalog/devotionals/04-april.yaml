@@ -74,7 +74,7 @@
   passageRef: John 21:9-13
   passageText: "So when they got out on the land, they saw a fire of coals there, with fish and bread laid on it. Jesus said to them, “Bring some of the fish which you have just caught.” Simon Peter went up, and drew the net to land, full of one hundred fifty-three great fish. Even though there were so many, the net wasn’t torn. Jesus said to them, “Come and eat breakfast!” None of the disciples dared inquire of him, “Who are you?” knowing that it was the Lord. Then Jesus came and took the bread, gave it to them, and the fish likewise."
   reflection: |
-    Someone had to gather the fuel and get that fire going. While seven disciples were hauling up empty nets all night, the risen Lord was preparing to feed them. At daybreak he called from the beach and told them where to cast. By the time they waded in, wet and tired, there were fish on the coals and bread beside them.
+    Someone had to gather the fuel and get that fire going, and the only one on the beach was the risen Lord. Seven disciples had been hauling up empty nets all night. At daybreak he called across the water and told them where to cast. By the time they came ashore, wet and tired, there were fish on the coals and bread beside them.
 
     He plainly has no need of their catch. Even so he says, “Bring some of the fish which you have just caught,” generously calling it theirs when he was the one who found it. Then comes an invitation any household would recognize: “Come and eat breakfast!” There is a serious conversation to be had with Peter, and it can wait until everyone has eaten.
 
@@ -145,7 +145,7 @@
   passageRef: John 11:23-27
   passageText: "Jesus said to her, “Your brother will rise again.” Martha said to him, “I know that he will rise again in the resurrection at the last day.” Jesus said to her, “I am the resurrection and the life. He who believes in me will still live, even if he dies. Whoever lives and believes in me will never die. Do you believe this?” She said to him, “Yes, Lord. I have come to believe that you are the Christ, God’s Son, he who comes into the world.”"
   reflection: |
-    Lazarus has been buried four days when his sister hears that Jesus is finally coming. Martha goes out to meet him and tells him that if he had been there, her brother would not have died. When he says, “Your brother will rise again,” she gives the answer she has been taught, and has probably heard from visitors all week. Yes, at the last day. It is true, and it seems a very long way off.
+    Lazarus has been buried four days when his sister hears that Jesus is finally coming. Martha goes out to meet him and tells him that if he had been there, her brother would not have died. When he says, “Your brother will rise again,” she gives the answer she has been taught, and has probably heard from one visitor after another. Yes, at the last day. It is true, and it seems a very long way off.
 
     Jesus takes that distant hope and stands it in front of her. “I am the resurrection and the life.” The future she believes in has a face, and he has walked to Bethany to be with her. Then he asks, “Do you believe this?”
 
@@ -189,7 +189,7 @@
   reflection: |
     After fifty-some verses on the resurrection of the dead, Paul ends by sending everyone back to work. Some in Corinth had been saying that the dead are not raised, and he has answered with witnesses, with arguments, and with pictures of seeds and stars. By now he is almost singing. He borrows lines from the prophets and taunts the old enemy to its face: “Death, where is your sting?”
 
-    He knows that it stings at present. The song belongs to the day when this mortal body “will have put on immortality,” and Paul is learning the words early because Christ has already been raised. We might expect him to conclude that the present hardly matters. His conclusion is that it matters more than we thought: “your labor is not in vain in the Lord.”
+    He knows that it stings at present. The song belongs to the day when this mortal body “will have put on immortality,” and Paul is learning the words early because Christ has already been raised. That future gives weight to everything done in the meantime: “your labor is not in vain in the Lord.”
 
     A great deal of loving work seems to vanish as soon as it is done. The meal is eaten, the lesson is forgotten, the person you visited cannot remember that you came. If death had the last word, all of it would be lost in the end. Since God raises the dead, he can be trusted to keep these things too.
   actionStep: >-
@@ -218,7 +218,7 @@
   reflection: |
     Count how many times God says “I will” in these three verses. He is speaking to exiles who had broken faith with him for generations, and who had shown that warnings and fresh starts were not enough to change them. So he takes the whole task on himself. He will wash them, he will replace what has gone hard, and he will put his own Spirit inside them. Their obedience comes last, as the result.
 
-    We might have expected him to promise a stronger heart. What he offers is a softer one. Stone has its advantages, after all: it cannot be bruised, and nothing keeps it awake. But it cannot love anyone either. A “heart of flesh” is alive, able to be moved by God and by other people.
+    The new heart will be softer than the old one, and that is a risk. Stone has its advantages: it cannot be bruised, and nothing keeps it awake. But it cannot love anyone either. A “heart of flesh” is alive, able to be moved by God and by other people.
 
     Hearts usually harden a little at a time, sometimes through sin and sometimes just from having had too much to bear. If you have found yourself unmoved lately by things that once mattered, scolding yourself is unlikely to help. Take the numb place to the one who made this promise, and give him permission to begin.
   actionStep: >-
@@ -443,7 +443,7 @@
   passageRef: Mark 15:37-39
   passageText: "Jesus cried out with a loud voice, and gave up the spirit. The veil of the temple was torn in two from the top to the bottom. When the centurion, who stood by opposite him, saw that he cried out like this and breathed his last, he said, “Truly this man was the Son of God!”"
   reflection: |
-    The officer in charge of the execution had the clearest view of anyone. It was his job to stand facing the cross until the prisoner was dead, and he had no doubt done it before. He had seen no healings and heard no parables. All he saw was how Jesus died, and he said, “Truly this man was the Son of God!” In the whole of Mark’s Gospel, no human being has confessed it so plainly until now.
+    The officer in charge of the execution had the clearest view of anyone. It was his job to stand facing the cross until the prisoner was dead, and he had no doubt done it before. As far as we know, he had seen no healings and heard no parables. He saw how Jesus died, and he said, “Truly this man was the Son of God!” In the whole of Mark’s Gospel, no human being has confessed it so plainly until now.
 
     Between the last breath and the soldier’s words, Mark takes us for one sentence to the temple. The great veil that screened the holy presence of God is “torn in two from the top to the bottom.” The direction tells us whose work it is. A way has been opened, and the first to come near is a foreigner who helped to carry out the sentence.
 

@@ -4,7 +4,7 @@
   passageRef: John 15:4-5
   passageText: "Remain in me, and I in you. As the branch can’t bear fruit by itself unless it remains in the vine, so neither can you, unless you remain in me. I am the vine. You are the branches. He who remains in me and I in him bears much fruit, for apart from me you can do nothing."
   reflection: |
-    On the night before he died, with so much still to say, Jesus talked to his friends about grapevines. They were about to lose the sight of him, and they would soon have a whole world to reach. He might have left them a strategy. The instruction he repeats most is “Remain in me.”
+    With one night left and so much still to say, Jesus talked to his friends about grapevines. They were about to lose the sight of him, and they would soon have a whole world to reach. For all of that, the instruction he repeats most is “Remain in me.”
 
     Anyone at that table could picture it. A branch does not strain to produce grapes. It stays joined to the vine, the sap rises, and in time there is fruit. Cut it off and it may look green for a day or two, but nothing more will come of it. “Apart from me you can do nothing” is a plain description of how the life gets in.
 
@@ -363,7 +363,7 @@
 
     “Allow the little children to come to me!” he says, and adds that the adults have it backward. They suppose that children must become like them to enter God’s Kingdom, when it is they who must “receive” it like a child. Small children have no achievements to present. They are carried in by someone else, and they accept what they are given without asking how they can repay it. In the very next scene, a rich man with an excellent record will find this too hard.
 
-    The parents had hoped for a touch. Jesus gathers the children up in his arms and blesses them, taking far longer than he was asked to. On a day when you have nothing to show for yourself, you can come to him on the same terms.
+    The parents had hoped for a touch. Jesus gathers the children up in his arms and blesses them, which is more than he was asked to do. On a day when you have nothing to show for yourself, you can come to him on the same terms.
   actionStep: >-
     Pray a blessing by name on a child you know. The next time a child speaks to you, stop what you are doing and give them your whole attention.
   promptId: gratitude-28
@@ -393,7 +393,7 @@
 
     Many of us dread becoming a burden, and growing older sharpens the fear. This passage suggests that our independence was always a little exaggerated. In your strongest year you were being held up every moment. If a time comes when you can do less, or remember less, it will be no new thing for God, and he will not find you heavier.
   actionStep: >-
-    Sit back and let the chair take your full weight. Stay that way for a minute, hearing God say, “I will carry you.”
+    Look at the lines on your hands, or at an old photograph of yourself. Think of the years between, and hear God say of the years ahead, “I will carry you.”
   promptId: journey-30
 
 # Songs of joy
@@ -416,7 +416,7 @@
   passageRef: Nehemiah 8:10-12
   passageText: "Then he said to them, “Go your way. Eat the fat, drink the sweet, and send portions to him for whom nothing is prepared, for today is holy to our Lord. Don’t be grieved, for the joy of Yahweh is your strength.” So the Levites calmed all the people, saying, “Hold your peace, for the day is holy. Don’t be grieved.” All the people went their way to eat, to drink, to send portions, and to celebrate, because they had understood the words that were declared to them."
   reflection: |
-    A whole city is in tears, and its leaders tell everyone to go and have lunch. The people of Jerusalem have stood in the square since early morning while Ezra read from the law and the Levites explained it. For many, it is the first time they have really understood, and they can see how far short they have fallen. Weeping seems the only proper response.
+    A whole city is in tears, and its leaders tell everyone to go and have lunch. The people of Jerusalem have stood in the square since early morning while Ezra read from the law and the Levites explained it. Now that they understand it, they can see how far short they have fallen. Weeping seems the only proper response.
 
     Nehemiah disagrees. “Eat the fat, drink the sweet,” he says, “for today is holy to our Lord.” There will be a day for confession later in the month. First they need to grasp that God has brought them home and is still speaking to them. Remorse alone will not give them the energy to live differently. “The joy of Yahweh is your strength.”
 

@@ -11,7 +11,7 @@
     Before the first humans have done any of this work, “God blessed them.” Their worth comes ahead of their usefulness, and so does yours. It is equally true of everyone you will deal with today, including the person who is slow in front of you and the one whose opinions you cannot stand. You will be seeing God’s likeness all day long.
   actionStep: >-
     Look at the next three faces you see, in person or on a screen, and say silently of each, “Made in God’s image.” Count the mirror as one.
-  promptId: scripture-15
+  promptId: growth-13
 
 - date: 06-02
   title: The Work of Your Fingers
@@ -95,7 +95,7 @@
     “He is not far from each one of us.” Paul said that to a crowd of idol worshipers and skeptics. It must then be true of the friend you worry about, who shows no interest in faith. God has been giving that person every breath, and he is nearer to them than you are.
   actionStep: >-
     Take five slow breaths, receiving each as a gift. On the last, pray for someone who does not yet know how near God is.
-  promptId: journey-24
+  promptId: scripture-14
 
 # Wisdom for the way
 - date: 06-08
@@ -122,7 +122,7 @@
     Many capable-looking adults privately feel like children who have been left in charge. A new job can do it, or a sick relative, or a friend asking what to do. You could spend your energy hiding the feeling. Solomon made it the first half of a prayer, and you can do the same.
   actionStep: >-
     Name one responsibility that feels too big for you and the people it affects. Ask God for an understanding heart toward each of them.
-  promptId: scripture-11
+  promptId: growth-14
 
 - date: 06-10
   title: How to Recognize Wisdom
@@ -131,7 +131,7 @@
   reflection: |
     James has a test for wisdom, and cleverness does not come into it. He has just asked his readers who among them is wise, knowing that several would like to raise a hand. These churches had plenty of would-be teachers and plenty of fights. So he tells them to look at what a person leaves behind in a room. Where there is “jealousy and selfish ambition,” you will find “confusion,” however correct the arguments were.
 
-    The wisdom from above is “first pure, then peaceful, gentle, reasonable, full of mercy.” It cares about what is true, and it can also be talked to. It treats people alike and is the same in private as in public. Read the list slowly and it begins to look like a portrait of Jesus.
+    The wisdom from above is “first pure, then peaceful, gentle, reasonable, full of mercy.” It cares about what is true, and it can also be talked to. It treats people alike and is the same in private as in public. You probably know someone like that, and how much easier it is to think clearly when they are present.
 
     James ends on a farm. Righteousness is a crop, and it is “sown in peace.” We are often tempted to plant it by force, thinking that if we can just win this dispute, things will be put right. But seed that is hurled at people seldom takes root. In your next disagreement, the way you hold your view may do more good than the view itself.
   actionStep: >-
@@ -355,9 +355,9 @@
   passageRef: Acts 9:36-39
   passageText: "Now there was at Joppa a certain disciple named Tabitha, which when translated, means Dorcas. This woman was full of good works and acts of mercy which she did. In those days, she became sick, and died. When they had washed her, they laid her in an upper room. As Lydda was near Joppa, the disciples, hearing that Peter was there, sent two men to him, imploring him not to delay in coming to them. Peter got up and went with them. When he had come, they brought him into the upper room. All the widows stood by him weeping, and showing the coats and garments which Dorcas had made while she was with them."
   reflection: |
-    When Peter climbs to the upper room in Joppa, the mourners have brought things to show him. The widows press around him in tears, holding out “the coats and garments which Dorcas had made.” Quite possibly they are wearing them. A widow in that world could easily go cold and unnoticed, and here was someone who had taken each one’s measurements.
+    When Peter climbs to the upper room in Joppa, the mourners have brought things to show him. The widows press around him in tears, holding out “the coats and garments which Dorcas had made.” Quite possibly they are wearing them. A widow in that world could easily go cold and unnoticed, and here was someone who had kept these women clothed.
 
-    Luke calls her “a certain disciple,” and gives her name in two languages, Tabitha and Dorcas, as if she was loved in both. He records nothing that she said. Her following of Jesus was done with a needle, over many evenings, for one person at a time. And when she died, the church felt the loss so badly that they sent two men to another town to fetch an apostle. In the verses that follow, Peter prays and God gives her back to them alive.
+    Luke calls her “a certain disciple,” and gives her name in two languages, Tabitha and Dorcas, as if she was loved in both. He records nothing that she said. Her following of Jesus was done with a needle, for one person at a time. And when she died, the church felt the loss so badly that they sent two men to another town to fetch an apostle. In the verses that follow, Peter prays and God gives her back to them alive.
 
     She can hardly have known, as she worked on a hem, that it would be held up one day as evidence. You may not think much of your own practical kindnesses either, the rides given and the soup delivered. The people who received them could probably list every one.
   actionStep: >-
@@ -385,11 +385,11 @@
   reflection: |
     The servant can hardly wait to show him. “Behold,” he says, like a child with a drawing, and sets down ten talents where there had been five. A talent was an enormous sum of money, and his master had handed it over and gone away for “a long time.” Jesus tells this story in his last days in Jerusalem, preparing his friends for the long stretch when they will have to carry on without seeing him.
 
-    The master’s praise is “Well done, good and faithful servant.” He says nothing about the amount, and the next servant, who started with two talents and made two more, will hear exactly the same speech. No one is compared with anyone else. Only the third comes to grief, the one who believed that his master was hard and was too afraid to try anything.
+    The master’s praise is “Well done, good and faithful servant.” He calls the five talents “a few things,” and the next servant, who started with two talents and made two more, will hear exactly the same speech. No one is compared with anyone else. Only the third comes to grief, the one who believed that his master was hard and was too afraid to try anything.
 
     Much depends, then, on what we think God is like. This master trusts people with a fortune, and what he wants in the end is their company: “Enter into the joy of your lord.” You will not be asked about the gifts that were given to somebody else. Take the few things that are yours and risk some use of them.
   actionStep: >-
-    Count on your fingers a few things God has entrusted to you, such as a skill, a friendship, or a free hour. Pick one and take a first step toward using it today.
+    Count on your fingers a few things God has entrusted to you, such as a skill, a friendship, or a free hour. Pick one, and put a time on your calendar to use it for someone this week.
   promptId: scripture-26
 
 # Small and faithful
@@ -420,7 +420,7 @@
 
     Half the year has now gone by, and your prayers and efforts may not seem to have added up to much. Jesus is not troubled by small beginnings or by long, uneventful middles. The gardener and the baker each did one modest thing and gave it time, because what they had put in was alive.
   actionStep: >-
-    Do one kindness today that is too small for anyone to remark on. Ask God to make of it whatever he likes, and do not check on it.
+    Do one kindness too small to be remarked on, such as refilling something or picking up a piece of litter. Ask God to make of it whatever he likes, and do not check on it.
   promptId: journey-04
 
 # Dated feasts

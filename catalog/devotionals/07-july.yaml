@@ -46,7 +46,7 @@
   passageRef: Mark 6:30-32
   passageText: "The apostles gathered themselves together to Jesus, and they told him all things, whatever they had done, and whatever they had taught. He said to them, “You come apart into a deserted place, and rest awhile.” For there were many coming and going, and they had no leisure so much as to eat. They went away in the boat to a deserted place by themselves."
   reflection: |
-    The apostles come back from their first mission bursting with things to tell. They have preached and healed in village after village, and Jesus hears the whole report. You might expect him to build on the momentum. He looks at them and says, “You come apart into a deserted place, and rest awhile.”
+    The apostles come back from their first mission bursting with things to tell. They have preached and healed in village after village, and Jesus hears the whole report. Then, with the work going as well as it ever has, he says, “You come apart into a deserted place, and rest awhile.”
 
     Mark gives the reason in a detail that anyone who cares for other people will recognize: “they had no leisure so much as to eat.” The people coming and going had real needs, and those needs had not been met when the boat pushed off. Jesus took his friends away regardless. They mattered to him as much as the crowd did.
 
@@ -159,7 +159,7 @@
   passageRef: Luke 19:2-6
   passageText: "There was a man named Zacchaeus. He was a chief tax collector, and he was rich. He was trying to see who Jesus was, and couldn’t because of the crowd, because he was short. He ran on ahead, and climbed up into a sycamore tree to see him, for he was going to pass that way. When Jesus came to the place, he looked up and saw him, and said to him, “Zacchaeus, hurry and come down, for today I must stay at your house.” He hurried, came down, and received him joyfully."
   reflection: |
-    A rich official is sitting in a tree, hoping to see without being seen. Zacchaeus runs the tax collection in Jericho, which means that he has done well out of his neighbors on behalf of Rome. It is easy to imagine why nobody shifts to let a short man through to the front.
+    A rich official is sitting in a tree, waiting for Jesus to pass underneath. Zacchaeus runs the tax collection in Jericho, which means that he has done well out of his neighbors on behalf of Rome. It is easy to imagine why nobody shifts to let a short man through to the front.
 
     All he wants is a look. He gets a guest. Jesus stops beneath the branches, calls him by name, and says, “today I must stay at your house.” The crowd will grumble about this, and they have a point, since Zacchaeus has so far shown no sign of being sorry. His famous promise to give half his goods to the poor and repay anyone he has cheated comes afterward. Jesus invites himself in while the books are still crooked, and the change grows out of the joy of having him there.
 
@@ -175,7 +175,7 @@
   reflection: |
     For eighteen years she has known people mostly by their feet. Bent double and unable to straighten, she has made her way to the synagogue on this Sabbath, as she has presumably done on hundreds of others. Luke doesn’t say that she came to be healed. She asks for nothing, and no friend speaks up for her.
 
-    In a room full of standing people she would have been easy to miss. Everything turns on four words: “When Jesus saw her.” He breaks off his teaching, calls her over, and lays his hands on her. When the leader of the synagogue objects that this could have waited until a working day, Jesus calls her a daughter of Abraham and insists that she has waited long enough.
+    In any gathering she would have been easy to miss. Everything turns on four words: “When Jesus saw her.” He breaks off his teaching, calls her over, and lays his hands on her. When the leader of the synagogue objects that this could have waited until a working day, Jesus calls her a daughter of Abraham and insists that she has waited long enough.
 
     Some troubles last so long that we stop mentioning them, even to God. Other people assume that we have adjusted, and in a way we have. This story gives no timetable for relief, and many faithful people carry their burden all their lives. It does show that what has become ordinary to everyone else has never become ordinary to Jesus. He can pick you out in a crowded room, and he knows how many years it has been.
   actionStep: >-
@@ -232,7 +232,7 @@
   reflection: |
     Esther’s first answer was that it couldn’t be done. A decree had gone out to destroy her people, and Mordecai wanted her to plead with the king. She sent back a reasonable objection: anyone who approached the throne uninvited could be put to death, and she had not been sent for in thirty days.
 
-    Mordecai’s reply is blunt, yet its most famous line is only a question. “Who knows if you haven’t come to the kingdom for such a time as this?” He can’t be sure. No angel appears in this book, and God is never even named. Esther has to decide as we generally do, by looking at where she happens to be and who needs her. She decides to go. But first she asks every Jew in the city to fast with her for three days. She will enter the throne room by herself with a whole community behind her.
+    Mordecai’s reply is blunt, yet its most famous line is only a question. “Who knows if you haven’t come to the kingdom for such a time as this?” He can’t be sure. No angel appears, and in the Hebrew text of this book God is never even named. Esther has to decide as we generally do, by looking at where she happens to be and who needs her. She decides to go. But first she asks every Jew in the city to fast with her for three days. She will enter the throne room by herself with a whole community behind her.
 
     You may be placed where you can say something that another person can’t, in a meeting or a family or a friendship. Certainty may never arrive. It is fine to be reluctant at first, and it is wise to gather your people before you open the door.
   actionStep: >-
@@ -260,11 +260,11 @@
   reflection: |
     Gideon is threshing wheat in a winepress when God recruits him. It is a poor place for the job, which needs open air and a breeze, but Midianite raiders have been stripping the land for seven years and he is trying to keep a little food out of sight. He has just asked, with some bitterness, what became of all the miracles his elders talked about.
 
-    The answer is that he is being sent. “Go in this your might,” God says, and Gideon can’t think what might he means. He lists his credentials: the poorest family in the tribe, and himself “the least in my father’s house.” God doesn’t dispute any of it or tell him that he is more talented than he thinks. He adds one fact that Gideon has left out: “Surely I will be with you.”
+    The answer is that he is being sent. “Go in this your might,” God says, and Gideon can’t think what might he means. He lists his credentials: the poorest family in the tribe, and himself “the least in my father’s house.” God doesn’t dispute any of it. He adds one fact that Gideon has left out: “Surely I will be with you.”
 
     Gideon stays nervous for a long time. He asks for sign after sign, and he carries out his first assignment at night because he is afraid to do it by day. It gets done all the same. Your own low estimate of your resources could be perfectly accurate and still be incomplete. Start with the strength you have, and count in who is coming along.
   actionStep: >-
-    Write down your strongest reason for feeling unequal to a task. Underneath it, in larger letters, copy “Surely I will be with you.”
+    Take the first small step of a task you feel unequal to, such as opening the letter or finding the number. As you do, repeat, “Surely I will be with you.”
   promptId: journey-26
 
 - date: 07-20
@@ -315,7 +315,7 @@
   passageRef: Genesis 28:15-17
   passageText: "“Behold, I am with you, and will keep you, wherever you go, and will bring you again into this land. For I will not leave you, until I have done that which I have spoken of to you.” Jacob awakened out of his sleep, and he said, “Surely Yahweh is in this place, and I didn’t know it.” He was afraid, and said, “How awesome this place is! This is none other than God’s house, and this is the gate of heaven.”"
   reflection: |
-    Jacob stopped there only because the sun went down. He was running from a brother who wanted to kill him, and he had earned the hatred by lying to their blind father. With home behind him and nothing certain ahead, he put a stone under his head and slept on the ground. He hadn’t so much as said a prayer.
+    Jacob stopped there only because the sun went down. He was running from a brother who wanted to kill him, and he had earned the hatred by lying to their blind father. With home behind him and nothing certain ahead, he put a stone under his head and slept on the ground. Genesis doesn’t mention so much as a bedtime prayer.
 
     That is where God shows him a stairway between earth and heaven and makes him a promise with no conditions in it: “I am with you, and will keep you, wherever you go.” Jacob will have twenty hard years in which to learn about deceit from the receiving end. Tonight he is simply told that he will not be left. He wakes and stares at the same bare ground. “Surely Yahweh is in this place, and I didn’t know it.”
 

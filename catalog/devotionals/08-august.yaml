@@ -20,7 +20,7 @@
   reflection: |
     People will say of a child, you have your father’s walk, or your mother’s laugh. Jesus says that peacemakers get the same kind of recognition: “they shall be called children of God.” When someone goes to the trouble of bringing enemies together, you can tell whose family they belong to.
 
-    All these blessings sketch a likeness. The merciful let go of what they could hold against someone. The pure in heart want one thing and have no second, hidden agenda. Put the lines together and you have a fair portrait of the man who is speaking. That helps to explain why the list ends in persecution, which would otherwise be a puzzling reward for such lovely qualities. Jesus lived this way without fault, and it made him enemies.
+    All these blessings sketch a likeness. The merciful let go of what they could hold against someone. The pure in heart want one thing and have no second, hidden agenda. Every line is true of the man who is speaking. That helps to explain why the list ends in persecution, which would otherwise be a puzzling reward for such lovely qualities. Jesus lived this way without fault, and it made him enemies.
 
     So making peace must involve more than keeping things pleasant. Smoothing over a wrong often just leaves the weaker person to bear it. Real peace has to be built, by listening to both accounts, saying the awkward true thing, and declining to pass along the remark that would make matters worse. You may get no thanks from either side. Your Father will know you anywhere.
   actionStep: >-
@@ -62,7 +62,7 @@
   reflection: |
     Anyone watching would have thought the man had lost his mind. He is selling his tools, his animals, and the roof over his head to buy an unremarkable field, and he can’t stop grinning. The neighbors see everything he is giving up. They haven’t seen what is in the ground.
 
-    Jesus pairs him with a merchant who does the same for a single pearl. One of them stumbles on his treasure while thinking of something else; the other has been searching for years and knows exactly what he is looking at. People still come to God’s kingdom by both routes, and neither has the better claim. Each man pays all he has, and neither would call it a sacrifice. What sends the first man running to sell is “his joy.”
+    Jesus pairs him with a merchant who does the same for a single pearl. One of them stumbles on his treasure while thinking of something else; the other has been searching on purpose and knows exactly what he is looking at. People still come to God’s kingdom by both routes, and neither has the better claim. Each man pays all he has, and neither would call it a sacrifice. What sends the first man running to sell is “his joy.”
 
     Following Jesus does cost something, and there are stretches when the cost is all we can see. Faith shrinks to a list of things we must do or go without. Trying harder to be selfless seldom helps much at that point. It may do more good to go back to the field, lift the lid, and have another look at what you found: you are forgiven, you are wanted, and God himself is yours.
   actionStep: >-
@@ -234,7 +234,7 @@
 
     Andrew’s question stops a great deal of good from being attempted. What is one hour of tutoring, one small donation, one card to a grieving friend? Measured against the need, it is nearly nothing, and you are right about that. Mention it to Jesus anyway, as Andrew did. He isn’t scornful of small quantities. Even with thousands fed and food to spare, he sends the disciples around for the scraps, “that nothing be lost.”
   actionStep: >-
-    Do the small helpful thing that you had dismissed as too little to matter. Give thanks for it before you do it.
+    Write the two-line card or make the tiny donation that you had dismissed as too little to matter. Give thanks for it before you send it.
   promptId: gratitude-25
 
 - date: 08-18
@@ -348,7 +348,7 @@
     If you came to faith late, or from a long way off, and still feel that everyone else has the real membership, take this promise as yours. And if you have been at home for years, listen to the last line: “I will yet gather others.” God doesn’t regard the congregation as complete. Leave some room on the bench.
   actionStep: >-
     Pray for Christians who worship in a language you don’t speak. Find a short hymn from their part of the world and listen to it.
-  promptId: scripture-14
+  promptId: journey-24
 
 - date: 08-26
   title: A Seat in the Chariot

@@ -4,7 +4,7 @@
   passageRef: Psalm 13:1-6
   passageText: "How long, Yahweh? Will you forget me forever? How long will you hide your face from me? How long shall I take counsel in my soul, having sorrow in my heart every day? How long shall my enemy triumph over me? Behold, and answer me, Yahweh, my God. Give light to my eyes, lest I sleep in death; lest my enemy say, “I have prevailed against him;” lest my adversaries rejoice when I fall. But I trust in your loving kindness. My heart rejoices in your salvation. I will sing to Yahweh, because he has been good to me."
   reflection: |
-    David asks the same question four times before he asks for anything else. “How long, Yahweh? Will you forget me forever?” He doesn’t open with thanks or soften it with an apology. He feels ignored by God, he is worn out from going over things in his own head, and he says so. Israel put this in its hymnbook, which means that people were expected to need it.
+    David asks the same question four times before he asks for anything else. “How long, Yahweh? Will you forget me forever?” He doesn’t open with thanks or soften it with an apology. He feels ignored by God, he is worn out from going over things in his own head, and he says so. The heading hands this prayer to the chief musician, which means that other people were expected to need it.
 
     Complaining like this is an act of faith. Someone who had given up on God would have stopped addressing him. David keeps knocking, and in the middle of it all he still says “my God.”
 
@@ -34,7 +34,7 @@
   passageRef: John 11:32-36
   passageText: "Therefore when Mary came to where Jesus was and saw him, she fell down at his feet, saying to him, “Lord, if you would have been here, my brother wouldn’t have died.” When Jesus therefore saw her weeping, and the Jews weeping who came with her, he groaned in the spirit, and was troubled, and said, “Where have you laid him?” They told him, “Lord, come and see.” Jesus wept. The Jews therefore said, “See how much affection he had for him!”"
   reflection: |
-    Mary’s first words to Jesus are part faith and part reproach. “Lord, if you would have been here, my brother wouldn’t have died.” The sisters had sent for him in good time, and he had not come. Martha has already said the very same sentence, as though they had been saying it to each other for four days. Grief is full of such sentences, all beginning with if.
+    Mary’s first words to Jesus are part faith and part reproach. “Lord, if you would have been here, my brother wouldn’t have died.” The sisters had sent word that Lazarus was sick, and Jesus had waited two days before setting out. Martha has already said the very same sentence, as though they had been saying it to each other for four days. Grief is full of such sentences, all beginning with if.
 
     Jesus offers no defense. With Martha he talked about the resurrection; with Mary he can hardly speak. He is shaken to the depths, he asks where the grave is, and then, “Jesus wept.” He knows what he is about to do. In a few minutes Lazarus will be walking out into the daylight. Knowing that doesn’t keep him from crying with people he loves over what death has done to them.
 
@@ -107,7 +107,7 @@
   reflection: |
     Paul never tells us what his thorn was, so anyone with a thorn can borrow his words. We know that it hurt, that it would not go away, and that he didn’t accept it serenely. “I begged the Lord three times,” he says. This is a man through whom others had been healed, and his own request was not granted.
 
-    He did get an answer. “My grace is sufficient for you, for my power is made perfect in weakness.” He had assumed that he would be more use to Christ with the thing gone. It turned out that Christ was content to work through him as he was, and that people could see more clearly whose power it was. Paul tells the story to a church that has been dazzled by more impressive preachers. Asked in effect for his credentials, he shows them the prayer that didn’t get him what he wanted.
+    He did get an answer. “My grace is sufficient for you, for my power is made perfect in weakness.” He had wanted the thing gone. Christ was content to work through him as he was, so that people could see more clearly whose power it was. Paul tells the story to a church that has been dazzled by more impressive preachers. Asked in effect for his credentials, he shows them the prayer that didn’t get him what he wanted.
 
     It is right to ask for relief, and to take whatever help you can find. But you may have been postponing your real life until a certain limitation is lifted, thinking that then you will be able to serve God properly. His grace is offered to the person you are today, with that limitation included.
   actionStep: >-
@@ -135,7 +135,7 @@
   reflection: |
     Asaph very nearly lost his faith, and it was envy that did it. He had watched arrogant people grow rich and sleek while he kept his hands clean and suffered for it, until he wondered why he bothered. Only when he went into the sanctuary did he begin to see things differently. Looking back, he admits that he had been bitter and senseless, like an animal in front of God.
 
-    The next word is “Nevertheless.” All through those sour months, he now realizes, “You have held my right hand.” He told us at the start that his feet had almost slipped, and here we learn why it was only almost. His circumstances are no better, and the arrogant are presumably still rich. But he has stopped comparing portions, because he has seen what his own is: “God is the strength of my heart and my portion forever.”
+    The next word is “Nevertheless.” All through that sour time, he now realizes, “You have held my right hand.” He told us at the start that his feet had almost slipped, and here we learn why it was only almost. His circumstances are no better, and the arrogant are presumably still rich. But he has stopped comparing portions, because he has seen what his own is: “God is the strength of my heart and my portion forever.”
 
     He says this while admitting that his flesh and heart fail. Bodies do wear out, and so does our ability to feel the right things. If you have been through a resentful or doubting stretch, you may assume that you have a long walk back to God. Asaph looked down and found that his hand had been in God’s the whole time.
   actionStep: >-
@@ -154,7 +154,7 @@
     We tend to keep just one half of such sentences. Either we insist that all is well, or we feel the blow and decide that all is lost. Paul’s little word “yet” lets you be accurate. You can say how hard it is, in full, and then go on to say what has not been taken from you.
   actionStep: >-
     Write a pair of your own in Paul’s pattern: “I am ___, yet not ___.” Keep it where you will see it today.
-  promptId: gratitude-07
+  promptId: gratitude-15
 
 - date: 09-12
   title: Wrestling Until Daybreak
@@ -175,7 +175,7 @@
   passageRef: Isaiah 43:1-2
   passageText: "But now Yahweh who created you, Jacob, and he who formed you, Israel, says: “Don’t be afraid, for I have redeemed you. I have called you by your name. You are mine. When you pass through the waters, I will be with you, and through the rivers, they will not overflow you. When you walk through the fire, you will not be burned, and flame will not scorch you.”"
   reflection: |
-    These tender words come straight after a passage about how badly Israel has failed. The people would not listen, disaster came, and now they sit in exile, plundered and scorched. You brace for the conclusion, and Isaiah says, “But now.” The God who formed them has not changed his mind about whose they are. “I have called you by your name. You are mine.”
+    These tender words come straight after a passage about how badly Israel has failed. The people would not listen, disaster came, and now they sit in exile, plundered and scorched. Into that wreckage Isaiah speaks two words: “But now.” The God who formed them has not changed his mind about whose they are. “I have called you by your name. You are mine.”
 
     He says “When you pass through the waters,” taking it for granted that they will. Their ancestors had to cross a sea and a river, and there will be more crossings on the way home. No bridge is promised. Believers have never been exempt from floods and fires, and these exiles knew it better than most. What God pledges is that he will be in it with them and that it will not be the end of them. The word “through” implies a farther bank.
 
@@ -206,7 +206,7 @@
   reflection: |
     Four hundred men are coming over the horizon, and the last Jacob heard, his brother meant to kill him. That was twenty years ago, after he stole Esau’s blessing. He has sent herds ahead as presents and arranged his family in order, with the best loved at the back. Then he does something new for him. He goes out in front, limping from the night before, and bows to the ground seven times. The stolen blessing had said that his brothers would bow to him.
 
-    He never gets to make a speech. “Esau ran to meet him, embraced him, fell on his neck, kissed him, and they wept.” We are told nothing of how Esau’s heart changed in those years. The story has been following Jacob, and all the while grace was at work offstage. When Jesus describes the father of the prodigal son, he has him run and embrace and kiss in just this way.
+    The answer comes before he has said a word. “Esau ran to meet him, embraced him, fell on his neck, kissed him, and they wept.” We are told nothing of how Esau’s heart changed in those years. The story has been following Jacob, and all the while grace was at work offstage. When Jesus describes the father of the prodigal son, he has him run and embrace and kiss in just this way.
 
     Not every reunion goes so well, and some aren’t safe to attempt. Even these brothers go on to live apart. But if you owe someone an apology and have been rehearsing their anger for years, remember that your picture of them is out of date. God has had all that time with them, too.
   actionStep: >-
@@ -294,7 +294,7 @@
 
     For most of us, though, the daily test is smaller. It is the relative who never says thank you, or the colleague who takes help as a right. We keep them shut up in our low opinion, and guarding the door takes more of our time than we realize. Jesus seems to have both parties in mind when he says, “Set free, and you will be set free.”
   actionStep: >-
-    Do one small favor for someone who is unlikely to thank you. Decide beforehand that it is a gift and that nothing is owed.
+    Do a two-minute favor, such as washing a cup or passing along something useful, for someone who is unlikely to thank you. Decide beforehand that it is a gift and that nothing is owed.
   promptId: scripture-08
 
 # A teachable heart
@@ -323,7 +323,7 @@
 
     We can miss God’s help by having too clear an idea of how it should look. We hope for a breakthrough and are handed something plain: say your prayers, go to bed, apologize, ask someone for advice. It feels almost insulting to a problem as serious as ours. What simple thing have you been too disappointed to try?
   actionStep: >-
-    Recall a piece of sound, simple advice that you brushed aside. Take the first step of it now.
+    Recall a piece of sound, simple advice that you brushed aside. Say it aloud, ask God for the humility to try it, and set a reminder for when you will.
   promptId: growth-14
 
 - date: 09-24

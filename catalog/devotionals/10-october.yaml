@@ -10,7 +10,7 @@
 
     Disappointment tends to keep us indoors, going over the same few facts. The facts may be perfectly accurate, as Abram’s were. You have no guarantee of the particular gift he was given, but you do have his God, who can hear a complaint to the end and then show you how much lies outside it.
   actionStep: >-
-    Step outside or go to a window, and look at the sky for two minutes. Tell God plainly what you are still waiting for.
+    Step outside and start counting something you can’t finish: stars, leaves, or bricks. When you lose count, tell God plainly what you are still waiting for.
   promptId: journey-23
 
 - date: 10-02
@@ -18,7 +18,7 @@
   passageRef: Psalm 77:9-14
   passageText: "“Has God forgotten to be gracious? Has he, in anger, withheld his compassion?” Then I thought, “I will appeal to this: the years of the right hand of the Most High.” I will remember Yah’s deeds; for I will remember your wonders of old. I will also meditate on all your work, and consider your doings. Your way, God, is in the sanctuary. What god is great like God? You are the God who does wonders. You have made your strength known among the peoples."
   reflection: |
-    “Has God forgotten to be gracious?” Someone asked that in the middle of the night, too troubled to sleep or even to speak, and Israel put the question in its hymnbook. It comes near the end of a run of questions, each bleaker than the last. No voice from heaven interrupts with an answer.
+    “Has God forgotten to be gracious?” Someone asked that in the middle of the night, too troubled to sleep or even to speak, and the question was kept for others to pray. It comes near the end of a run of questions, each bleaker than the last. No voice from heaven interrupts with an answer.
 
     What changes is where the psalmist looks for evidence. So far he has been consulting tonight, and tonight says that God is gone. Now he makes an appeal, as you might to a higher court, and calls the years as witnesses. The rest of the psalm recalls the crossing of the sea, when God led his people through deep water and left no footprints. Even at the great rescue, then, God himself could not be seen.
 
@@ -113,11 +113,11 @@
   promptId: scripture-22
 
 - date: 10-09
-  title: The Case Is Closed
+  title: No Condemnation Now
   passageRef: Romans 8:1-4
   passageText: "There is therefore now no condemnation to those who are in Christ Jesus, who don’t walk according to the flesh, but according to the Spirit. For the law of the Spirit of life in Christ Jesus made me free from the law of sin and of death. For what the law couldn’t do, in that it was weak through the flesh, God did, sending his own Son in the likeness of sinful flesh and for sin, he condemned sin in the flesh; that the ordinance of the law might be fulfilled in us, who walk not after the flesh, but after the Spirit."
   reflection: |
-    Just before these verses, Paul describes a misery most of us recognize: wanting to do right, doing the opposite, and being unable to explain it even to ourselves. He ends up calling himself wretched. You might expect the next chapter to open with a stricter program. It opens with a verdict: “There is therefore now no condemnation to those who are in Christ Jesus.”
+    Just before these verses, Paul describes a misery most of us recognize: wanting to do right, doing the opposite, and being unable to explain it even to ourselves. He ends up calling himself wretched. To that exhausted person, the next chapter announces a verdict: “There is therefore now no condemnation to those who are in Christ Jesus.”
 
     The law was good, he explains, but it could only point the way; it could not supply the strength to walk there. So God did what the law could not. He sent his Son into our condition and passed sentence on sin itself, the thing that had been holding us captive. Then he gave his Spirit, so that a different way of living could actually begin.
 
@@ -165,7 +165,7 @@
 
     The same chore can be done from two very different places. You can drive someone to an appointment because you are afraid of what they will think if you refuse, and come home resentful. Or you can know that you are loved, know that you could say no, and pick up the keys because they need a ride. Christ frees us for the second kind of trip.
   actionStep: >-
-    Do one small job that nobody expects of you and that will make someone else’s day easier. Let it go unmentioned.
+    Spend three minutes on a job that nobody expects of you, such as wiping a shared counter or sweeping a neighbor’s step. Let it go unmentioned.
   promptId: growth-18
 
 - date: 10-13
@@ -258,7 +258,7 @@
   passageRef: Luke 18:1-5
   passageText: "He also spoke a parable to them that they must always pray, and not give up, saying, “There was a judge in a certain city who didn’t fear God, and didn’t respect man. A widow was in that city, and she often came to him, saying, ‘Defend me from my adversary!’ He wouldn’t for a while, but afterward he said to himself, ‘Though I neither fear God, nor respect man, yet because this widow bothers me, I will defend her, or else she will wear me out by her continual coming.’”"
   reflection: |
-    Jesus could be very funny, and this story about prayer has a villain who cheerfully admits to being one. The judge cares nothing for God or for people. Against him stands a widow with no money for a bribe and no relative to speak for her. All she can do is turn up, so she does, again and again, until this powerful man is muttering that she will wear him out.
+    Jesus could be very funny, and this story about prayer has a villain who cheerfully admits to being one. The judge cares nothing for God or for people. Against him stands a widow, pleading her own case in a world where few people had less influence. All she can do is turn up, so she does, again and again, until this powerful man is muttering that she will wear him out.
 
     It would be a sad mistake to conclude that God is like the judge and must be pestered into caring. Jesus goes on to argue the opposite. If even that man gives justice in the end, how much more will God, who loves the people crying out to him? Luke tells us the purpose of the story at the outset: “that they must always pray, and not give up.” Jesus evidently expected there to be delays long enough to make us want to stop.
 
@@ -315,7 +315,7 @@
   passageRef: Genesis 18:23-26
   passageText: "Abraham came near, and said, “Will you consume the righteous with the wicked? What if there are fifty righteous within the city? Will you consume and not spare the place for the fifty righteous who are in it? May it be far from you to do things like that, to kill the righteous with the wicked, so that the righteous should be like the wicked. May that be far from you. Shouldn’t the Judge of all the earth do right?” Yahweh said, “If I find in Sodom fifty righteous within the city, then I will spare the whole place for their sake.”"
   reflection: |
-    The other visitors have gone on toward Sodom, but Abraham stays where he is. God has just confided that a great outcry has reached him from the city and that he means to look into it. Abraham has a nephew living there. He could have asked for Lot’s safety and left it at that. Instead he steps closer and pleads for the whole place.
+    The other visitors have gone on toward Sodom, but Abraham stays where he is. God has just confided that a great outcry has reached him from the city and that he means to look into it. Abraham has a nephew living there, yet he never mentions Lot by name. He steps closer and pleads for the whole place.
 
     His boldness is astonishing: “Shouldn’t the Judge of all the earth do right?” He argues with God on the basis of God’s own character, and he meets no resistance. Fifty righteous people? Granted. He will go on to try forty-five, then forty, all the way down to ten, and each time the answer is yes. What sounds like haggling turns into a discovery of how ready God is to spare. In the end the ten are not found, and the city falls, yet God remembers Abraham and brings Lot out.
 
@@ -331,7 +331,7 @@
   reflection: |
     An officer of the occupying power comes looking for a Jewish teacher, and the favor he wants is for a servant. He begins without even making a request. He simply describes the situation at home: the man is in bed, he cannot move, and he is in terrible pain. That is enough for Jesus, who offers at once to come.
 
-    The centurion stops him. He knows that a Jew would hesitate to enter a Gentile’s house, and he feels his own unworthiness. He also knows how orders work. When he gives one, it is carried out whether or not he is in the room, and he assumes that Jesus has that kind of authority over sickness. “Just say the word,” he says. Matthew tells us that Jesus marveled, and that the servant was healed that hour.
+    The centurion stops him. He does not feel worthy to have such a guest under his roof, and he knows how orders work. When he gives one, it is carried out whether or not he is in the room, and he assumes that Jesus has that kind of authority over sickness. “Just say the word,” he says. Matthew tells us that Jesus marveled, and that the servant was healed that hour.
 
     We can’t dictate how our own prayers for the sick will be answered. We can take from this soldier the assurance that distance is no obstacle. Someone you love may be in another country, or behind a hospital door, or not returning your calls. You cannot get into that room, and Christ needs no directions to it.
   actionStep: >-
@@ -416,7 +416,7 @@
   reflection: |
     Seven years of building are finished, the gold is gleaming, and in the middle of the dedication Solomon admits that the temple is far too small. “Behold, heaven and the heaven of heavens can’t contain you; how much less this house that I have built!” It is a remarkable thing for a king to say at the opening of his greatest project. He knows that he has not put God in a box, however beautiful.
 
-    You might expect the thought to silence him. Why would a God larger than the sky attend to one hill in one small country? But his next word is “Yet.” He asks that God’s eyes be open toward this place night and day, and that he would listen whenever anyone turns this way to pray. Thinking over what all those people will need most, he sums it up: “when you hear, forgive.”
+    The thought raises a hard question. Why would a God larger than the sky attend to one hill in one small country? But his next word is “Yet.” He asks that God’s eyes be open toward this place night and day, and that he would listen whenever anyone turns this way to pray. Thinking over what all those people will need most, he sums it up: “when you hear, forgive.”
 
     Sometimes the size of the universe makes prayer feel absurd. We imagine God as a very busy official, with less time for each case as the cases multiply. But a God without limits has no shortage of attention. He can give the whole of it to the room you are in.
   actionStep: >-

@@ -119,7 +119,7 @@
   reflection: |
     In Jesus’ day, savings were things you could touch. Wealth meant fine cloth folded in a chest, or coins hidden in a house whose walls a thief could dig through. So everyone listening on the hillside knew the small, constant worry of ownership. You could do everything right and still open the chest to find that moths had been at work.
 
-    Jesus has no objection to our wanting something secure. He thinks we have picked a poor location. Elsewhere he makes plain how treasure gets stored in heaven: it is given away, especially to people in need. And he adds an observation about how we work, “where your treasure is, there your heart will be also.” We might have expected it the other way around. He says that the heart follows along behind the money.
+    Jesus has no objection to our wanting something secure. He thinks we have picked a poor location. Elsewhere he makes plain how treasure gets stored in heaven: it is given away, especially to people in need. And he adds an observation about how we work, “where your treasure is, there your heart will be also.” In that sentence the money moves first, and the heart follows along behind.
 
     You can test this. Buy something expensive, and see how often you think about scratches. Give to a school or a shelter, and see how you begin to listen for news of it. If you wish you cared more about the things God cares about, there is no need to wait for the feeling. Send a little treasure ahead, and your heart will go looking for it.
   actionStep: >-
@@ -258,7 +258,7 @@
   passageRef: Psalm 145:13-16
   passageText: "Your kingdom is an everlasting kingdom. Your dominion endures throughout all generations. Yahweh is faithful in all his words, and loving in all his deeds. Yahweh upholds all who fall, and raises up all those who are bowed down. The eyes of all wait for you. You give them their food in due season. You open your hand, and satisfy the desire of every living thing."
   reflection: |
-    What does the ruler of an everlasting kingdom do all day? Psalm 145 has been piling up words like glory, majesty, and dominion, and we might expect it to go on to armies and monuments. The answer it gives is that he picks up people who have fallen over, and he serves meals. “Yahweh upholds all who fall, and raises up all those who are bowed down.”
+    What does the ruler of an everlasting kingdom do all day? Psalm 145 has been piling up words like glory, majesty, and dominion, and now it describes the work. This king picks up people who have fallen over, and he serves meals. “Yahweh upholds all who fall, and raises up all those who are bowed down.”
 
     The picture that follows will be familiar to anyone who has fed animals. Every head turns, and every eye is on the hand. David imagines the whole living world like that, from cattle to sparrows to kings, all equally dependent and all looking the same way. And God, with no strain and no reluctance, opens his hand. The psalm knows about need, or it would not mention falling and waiting. It insists that what God is like, at heart, is generous.
 
@@ -386,7 +386,7 @@
   passageRef: Habakkuk 2:1-3
   passageText: "I will stand at my watch, and set myself on the ramparts, and will look out to see what he will say to me, and what I will answer concerning my complaint. Yahweh answered me, “Write the vision, and make it plain on tablets, that he who runs may read it. For the vision is yet for the appointed time, and it hurries toward the end, and won’t prove false. Though it takes time, wait for it; because it will surely come. It won’t delay.”"
   reflection: |
-    Having said everything he has to say to God, Habakkuk climbs the city wall to wait for a reply. His complaint was a strong one. Why does God stay silent while the violent swallow up people better than themselves? He could have flung the question and walked off. Taking up a lookout’s post shows that he really expects an answer, and is prepared to be changed by it.
+    Having said everything he has to say to God, Habakkuk climbs the city wall to wait for a reply. His complaint was a strong one. Why does God stay silent while the violent swallow up people better than themselves? Taking up a lookout’s post shows that he really expects an answer, and is prepared to be changed by it.
 
     The answer begins with an instruction to write it down, large and clear. You only do that with a message that will have to last. God tells him that justice has an “appointed time,” and then says two things that seem not to fit: “Though it takes time, wait for it,” and, “It won’t delay.” It will feel slow to Habakkuk, and it will arrive when it should. God acknowledges both, so the prophet need not think that something has gone wrong when the days drag.
 
@@ -421,4 +421,4 @@
     While it is still dark, the psalmist turns and calls to everyone else: “hope in Yahweh,” for “Abundant redemption is with him.” He has not waited to feel better before encouraging them. You may be partway through a long night of your own, and still be just the person to tell another watcher that there will be mercy enough for you both.
   actionStep: >-
     Pray for the people who will be awake tonight: nurses, drivers, guards, and anyone who cannot sleep. If you know one, send a kind word.
-  promptId: scripture-09
+  promptId: journey-28

@@ -81,7 +81,7 @@
     There are times when you can’t work up the desire to pray, and the most you can say is that you wish you wanted to. That is enough to begin with. A plant on a windowsill turns because the light is shining on it, and this psalm asks God to shine first.
   actionStep: >-
     Sit with your back to a window or a lamp. Slowly turn to face the light, and pray, “Turn me again, God.”
-  promptId: journey-15
+  promptId: journey-10
 
 - date: 12-07
   title: Between the Two Rains
@@ -105,7 +105,7 @@
   reflection: |
     After many chapters of warning, the book of Isaiah changes its voice. “Comfort, comfort my people,” God says, repeating the word as you would to someone who is sobbing. The exiles in Babylon had wondered whether they were still his people at all. Now they hear that the hard years are over and that their sin is pardoned.
 
-    Then another voice calls for road work. Valleys are to be filled and hills leveled, all the way across the desert that lies between Babylon and home. We might assume that this is the road by which they must struggle back to God. But it is “a level highway in the desert for our God.” He is the one making the trip. He is coming to get them, and the pardon has been announced before a single shovel is lifted. Much later, John the Baptist would take these words as his life’s work.
+    Then another voice calls for road work. Valleys are to be filled and hills leveled, all the way across the desert that lies between Babylon and home. This is to be “a level highway in the desert for our God,” so he is the one making the trip. He is coming to get them, and the pardon has been announced before a single shovel is lifted. Much later, John the Baptist would take these words as his life’s work.
 
     Preparing for Christ can come to feel like one more project in a crowded month. It is closer to clearing the path when you know that a dear friend is already on the way. And since the first command in the passage is to comfort someone, that may be the best place to start.
   actionStep: >-
@@ -145,7 +145,7 @@
   passageRef: Luke 3:10-14
   passageText: "The multitudes asked him, “What then must we do?” He answered them, “He who has two coats, let him give to him who has none. He who has food, let him do likewise.” Tax collectors also came to be baptized, and they said to him, “Teacher, what must we do?” He said to them, “Collect no more than that which is appointed to you.” Soldiers also asked him, saying, “What about us? What must we do?” He said to them, “Extort from no one by violence, neither accuse anyone wrongfully. Be content with your wages.”"
   reflection: |
-    John the Baptist has been preaching about axes and fire, and the shaken crowd asks what they should do. From a man who lives in the desert, they may be expecting something extreme. He tells them to look at their clothes. “He who has two coats, let him give to him who has none.” The same goes for lunch.
+    John the Baptist has been preaching about axes and fire, and the shaken crowd asks what they should do. This man of the desert tells them to look at their clothes. “He who has two coats, let him give to him who has none.” The same goes for lunch.
 
     Then come the tax collectors and the soldiers, people whose jobs made them widely hated. John does not even tell them to resign. He sends them back to work, and puts his finger on the particular temptation of each trade. The one who handles money must stop padding the bill. The one who carries a weapon must stop using it to frighten people into paying. Every answer he gives concerns possessions or power, and every one could be acted on by the next morning.
 
@@ -180,7 +180,7 @@
     It is easy to suppose that the real work of God goes on somewhere else, in bigger churches or more interesting lives. His record suggests otherwise. Your street is quite large enough for him, and so is the small part you play in it.
   actionStep: >-
     Pray for the place where you live, by name. Include one neighbor or local worker whom most people overlook.
-  promptId: journey-24
+  promptId: growth-26
 
 - date: 12-14
   title: Dawn From on High
@@ -208,7 +208,7 @@
 
     Evidently God expects that frightened people will need to hear this from someone else. It is hard to firm up your own knees. Some days you will be the one who brings the message, and on other days it is just as faithful to ask a friend to say it to you.
   actionStep: >-
-    If you feel shaky, ask someone to pray for you today. If you feel steady, tell someone who is struggling that you are praying for them, and then do it.
+    Rest your hands on your knees and say, “He will come and save you.” Then send those words to a frightened friend, or ask a friend to say them to you.
   promptId: gratitude-26
 
 - date: 12-16
@@ -216,7 +216,7 @@
   passageRef: Matthew 11:2-6
   passageText: "Now when John heard in the prison the works of Christ, he sent two of his disciples and said to him, “Are you he who comes, or should we look for another?” Jesus answered them, “Go and tell John the things which you hear and see: the blind receive their sight, the lame walk, the lepers are cleansed, the deaf hear, the dead are raised up, and the poor have good news preached to them. Blessed is he who finds no occasion for stumbling in me.”"
   reflection: |
-    John had been so sure. He had stood in the Jordan and announced someone mightier than himself, who would clear the threshing floor and burn the chaff. Now he is in Herod’s prison, Herod is doing fine, and the reports say that Jesus is going around the villages having dinner with people. So the boldest preacher in Israel sends a message: “Are you he who comes, or should we look for another?”
+    John had been so sure. He had stood in the Jordan and announced someone mightier than himself, who would clear the threshing floor and burn the chaff. Now he is in Herod’s prison, Herod is doing fine, and the reports about Jesus are full of mercy, with no sign of the fire. So the boldest preacher in Israel sends a message: “Are you he who comes, or should we look for another?”
 
     Jesus sends back the news, in phrases John would recognize from Isaiah. Blind people are seeing, lame people are walking, and the poor are hearing something good for once. It is really happening, though in a different order than John expected. The list says nothing of prisoners going free, and John will not. Jesus adds a gentle blessing for anyone who can bear with him when he is not what they pictured. Then, as the messengers leave, he tells the crowd that no one greater than John has ever been born.
 
@@ -260,12 +260,12 @@
   reflection: |
     Gabriel’s previous errand took him to a priest in the temple. This one takes him to a young woman in Nazareth, a village that the Old Testament never mentions. “Rejoice, you highly favored one! The Lord is with you.” Luke says that she was greatly troubled, and it is the greeting that troubles her, more than the angel. She stands there turning it over, wondering what it could mean for someone like her to be addressed like that.
 
-    The angel calls her by name and tells her about the favor a second time. Only then does he go on to the son she will bear, and to David’s throne and a kingdom without end. God’s delight in her is declared before her task is. She will need to remember it, because being favored is going to include gossip, a flight to Egypt, and a place at the foot of a cross.
+    The angel calls her by name and tells her about the favor a second time. Only then does he go on to the son she will bear, and to David’s throne and a kingdom without end. God’s delight in her is declared before her task is. She will need to remember it, because being favored is going to include a birth far from home, a flight to Egypt, and a place at the foot of a cross.
 
     Mary’s calling is hers alone. But through her son, the words “The Lord is with you” have come to be true for all of us. You may find, as she did, that kindness is more unsettling than a command would be. Take your time with it, and let God greet you before you ask what needs doing.
   actionStep: >-
     Before your next task, pause and say your own name, followed by “the Lord is with you.” Then greet the next person you meet with real warmth.
-  promptId: scripture-24
+  promptId: scripture-01
 
 - date: 12-20
   title: Let It Be Done
@@ -364,7 +364,7 @@
     And then “The shepherds returned.” The sheep still needed watching, and the nights were as long as ever. After a great day there are dishes to wash, and a little flatness is natural. But they went back knowing who was alive in the world, just over the hill, and that stayed true on every ordinary night afterward.
   actionStep: >-
     Choose one moment from the past two days that you want to keep. Think it over with God while you wash a few dishes or tidy a room.
-  promptId: gratitude-22
+  promptId: scripture-01
 
 - date: 12-27
   title: The Word Moves In
@@ -396,7 +396,7 @@
 
 # Closing the year in peace
 - date: 12-29
-  title: Simeon’s Arms Are Full
+  title: Simeon Goes Off Duty
   passageRef: Luke 2:27-32
   passageText: "He came in the Spirit into the temple. When the parents brought in the child, Jesus, that they might do concerning him according to the custom of the law, then he received him into his arms, and blessed God, and said, “Now you are releasing your servant, Master, according to your word, in peace; for my eyes have seen your salvation, which you have prepared before the face of all peoples; a light for revelation to the nations, and the glory of your people Israel.”"
   reflection: |
@@ -428,7 +428,7 @@
   passageRef: Deuteronomy 31:7-8
   passageText: "Moses called to Joshua, and said to him in the sight of all Israel, “Be strong and courageous, for you shall go with this people into the land which Yahweh has sworn to their fathers to give them; and you shall cause them to inherit it. Yahweh himself is who goes before you. He will be with you. He will not fail you nor forsake you. Don’t be afraid. Don’t be discouraged.”"
   reflection: |
-    Joshua can hardly remember life without Moses. He has been his assistant since youth, and now the old man is saying goodbye, with the river still to cross and everything beyond it unknown. In front of the whole nation, Moses calls him forward. He could have used the moment to pass on forty years of advice. He spends it on the one thing he most wants Joshua to remember.
+    Joshua can hardly remember life without Moses. He has been his assistant since youth, and now the old man is saying goodbye, with the river still to cross and everything beyond it unknown. In front of the whole nation, Moses calls him forward. After forty years of shared work, what he has to say fits into a few sentences, and most of them are about God.
 
     “Yahweh himself is who goes before you. He will be with you.” God will be in both places, out ahead in the country that Joshua has not reached, and beside him on the way there. Moses makes no prediction that it will be easy; he would hardly mention fear and discouragement if he did not expect them to come calling. But he speaks as someone who has tested this through a whole wilderness: “He will not fail you nor forsake you.”
 
