@@ -14,8 +14,8 @@
   reference: Psalm 90:12
   text: "So teach us to count our days, that we may gain a heart of wisdom."
 - date: "01-06"
-  reference: Matthew 2:10
-  text: "When they saw the star, they rejoiced with exceedingly great joy."
+  reference: Matthew 2:2
+  text: "Where is he who is born King of the Jews? For we saw his star in the east, and have come to worship him."
 - date: "01-07"
   reference: Isaiah 60:1
   text: "Arise, shine; for your light has come, and Yahweh’s glory has risen on you."
@@ -173,8 +173,8 @@
   reference: Psalm 67:1
   text: "May God be merciful to us, bless us, and cause his face to shine on us."
 - date: "02-28"
-  reference: Psalm 73:26
-  text: "My flesh and my heart fails, but God is the strength of my heart and my portion forever."
+  reference: Psalm 73:28
+  text: "But it is good for me to come close to God. I have made the Lord Yahweh my refuge, that I may tell of all your works."
 - date: "02-29"
   reference: Psalm 118:24
   text: "This is the day that Yahweh has made. We will rejoice and be glad in it!"
@@ -251,8 +251,8 @@
   reference: Psalm 145:9
   text: "Yahweh is good to all. His tender mercies are over all his works."
 - date: "03-25"
-  reference: Luke 1:45
-  text: "Blessed is she who believed, for there will be a fulfillment of the things which have been spoken to her from the Lord!"
+  reference: Luke 1:37
+  text: "For nothing spoken by God is impossible."
 - date: "03-26"
   reference: Isaiah 53:5
   text: "But he was pierced for our transgressions. He was crushed for our iniquities. The punishment that brought our peace was on him; and by his wounds we are healed."
@@ -392,8 +392,8 @@
   reference: Psalm 25:4
   text: "Show me your ways, Yahweh. Teach me your paths."
 - date: "05-11"
-  reference: Revelation 22:5
-  text: "There will be no night, and they need no lamp light or sun light; for the Lord God will illuminate them. They will reign forever and ever."
+  reference: John 8:12
+  text: "Again, therefore, Jesus spoke to them, saying, “I am the light of the world. He who follows me will not walk in the darkness, but will have the light of life.”"
 - date: "05-12"
   reference: Matthew 11:29
   text: "Take my yoke upon you, and learn from me, for I am gentle and humble in heart; and you will find rest for your souls."
@@ -407,8 +407,8 @@
   reference: Lamentations 3:57
   text: "You came near in the day that I called on you. You said, “Don’t be afraid.”"
 - date: "05-16"
-  reference: Mark 9:24
-  text: "Immediately the father of the child cried out with tears, “I believe. Help my unbelief!”"
+  reference: Psalm 86:5
+  text: "For you, Lord, are good, and ready to forgive, abundant in loving kindness to all those who call on you."
 - date: "05-17"
   reference: Psalm 31:7
   text: "I will be glad and rejoice in your loving kindness, for you have seen my affliction. You have known my soul in adversities."
@@ -452,8 +452,8 @@
   reference: Isaiah 53:6
   text: "All we like sheep have gone astray. Everyone has turned to his own way; and Yahweh has laid on him the iniquity of us all."
 - date: "05-31"
-  reference: 1 Thessalonians 5:24
-  text: "He who calls you is faithful, who will also do it."
+  reference: Psalm 86:15
+  text: "But you, Lord, are a merciful and gracious God, slow to anger, and abundant in loving kindness and truth."
 - date: "06-01"
   reference: Psalm 28:7
   text: "Yahweh is my strength and my shield. My heart has trusted in him, and I am helped. Therefore my heart greatly rejoices. With my song I will thank him."
@@ -620,11 +620,11 @@
   reference: Psalm 42:11
   text: "Why are you in despair, my soul? Why are you disturbed within me? Hope in God! For I shall still praise him, the saving help of my countenance, and my God."
 - date: "07-26"
-  reference: 1 John 4:11
-  text: "Beloved, if God loved us in this way, we also ought to love one another."
+  reference: 1 Peter 4:8
+  text: "And above all things be earnest in your love among yourselves, for love covers a multitude of sins."
 - date: "07-27"
-  reference: 2 Corinthians 9:15
-  text: "Now thanks be to God for his unspeakable gift!"
+  reference: Psalm 73:24
+  text: "You will guide me with your counsel, and afterward receive me to glory."
 - date: "07-28"
   reference: Psalm 68:19
   text: "Blessed be the Lord, who daily bears our burdens, even the God who is our salvation."
@@ -692,8 +692,8 @@
   reference: Jonah 2:7
   text: "When my soul fainted within me, I remembered Yahweh. My prayer came in to you, into your holy temple."
 - date: "08-19"
-  reference: Deuteronomy 31:8
-  text: "Yahweh himself is who goes before you. He will be with you. He will not fail you nor forsake you. Don’t be afraid. Don’t be discouraged."
+  reference: Psalm 48:14
+  text: "For this God is our God forever and ever. He will be our guide even to death."
 - date: "08-20"
   reference: Matthew 6:11
   text: "Give us today our daily bread."
@@ -1037,8 +1037,8 @@
   reference: John 1:9
   text: "The true light that enlightens everyone was coming into the world."
 - date: "12-12"
-  reference: Isaiah 52:7
-  text: "How beautiful on the mountains are the feet of him who brings good news, who publishes peace, who brings good news, who proclaims salvation, who says to Zion, “Your God reigns!”"
+  reference: Isaiah 12:6
+  text: "Cry aloud and shout, you inhabitant of Zion; for the Holy One of Israel is great among you!"
 - date: "12-13"
   reference: Philippians 4:4
   text: "Rejoice in the Lord always! Again I will say, “Rejoice!”"
