@@ -1,4 +1,4 @@
-import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { createAudioPlayer, setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
 
 function toStatus(status) {
   return {
@@ -12,17 +12,24 @@ function toStatus(status) {
 }
 
 export const audio = {
-  // expo-audio resets every field that a call omits, so all three are passed together.
-  configureSession: () =>
-    setAudioModeAsync({
+  /** Call it before playing. On iOS it rejects during a phone call. */
+  async activateSession() {
+    // expo-audio resets every field that a call omits, so all three are passed together.
+    await setAudioModeAsync({
       playsInSilentMode: true,
       shouldPlayInBackground: true,
       interruptionMode: 'doNotMix',
-    }),
+    });
+    await setIsAudioActiveAsync(true);
+  },
+
+  deactivateSession: () => setIsAudioActiveAsync(false),
 
   /** `onStatus` is called about twice a second while playing, and on each change of state. */
   createPlayer(source, { isLooping = false, onStatus }) {
-    const player = createAudioPlayer(source);
+    // By default iOS deactivates the session 100 ms after any pause unless a player is audible by
+    // then, which stops a following stream that is still buffering.
+    const player = createAudioPlayer(source, { keepAudioSessionActive: true });
     player.loop = isLooping;
     const subscription = player.addListener('playbackStatusUpdate', (status) =>
       onStatus(toStatus(status)),
@@ -40,6 +47,8 @@ export const audio = {
         player.setActiveForLockScreen(true, metadata, {
           showSeekBackward: !isLooping,
           showSeekForward: !isLooping,
+          // A live stream has no scrubber on the lock screen, which suits an endless loop.
+          isLiveStream: isLooping,
         }),
       release() {
         subscription.remove();

@@ -8,6 +8,7 @@ const TOLERANCE_SEC = 1;
  * seeks from the lock screen, of which the app gets no other notice.
  */
 export function getPlayedSecBetween(previous, current) {
+  if (!previous.isPlaying && !current.isPlaying) return 0;
   const advanceSec = current.positionSec - previous.positionSec;
   const playableSec = previous.isPlaying ? (current.timeMs - previous.timeMs) / 1000 : 0;
   return advanceSec > 0 && advanceSec <= playableSec + TOLERANCE_SEC ? advanceSec : 0;

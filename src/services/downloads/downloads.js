@@ -29,7 +29,7 @@ export function createDownloads({ api, database, device, events, runInBackground
   }
 
   /** Runs `task` when the queue reaches it, unless `removeDownload` is called first. */
-  function enqueueTransfer({ id }, task) {
+  function enqueueTransfer(id, task) {
     const controller = new AbortController();
     controllersById.set(id, controller);
     enqueueTask(`download ${id}`, async () => {
@@ -58,9 +58,10 @@ export function createDownloads({ api, database, device, events, runInBackground
     if (!meditation) {
       throw new AppError('meditation_removed', `Meditation "${meditationId}" is not cached.`);
     }
-    if (controllersById.has(meditationId)) return;
+    const download = await getDownload(database, meditationId);
+    if (download?.state === 'done' || controllersById.has(meditationId)) return;
     const queuedWrite = saveState(meditation, 'queued');
-    enqueueTransfer(meditation, async (signal) => {
+    enqueueTransfer(meditationId, async (signal) => {
       try {
         await saveState(meditation, 'downloading');
         await downloadFile(meditation, signal);
@@ -96,20 +97,25 @@ export function createDownloads({ api, database, device, events, runInBackground
     }
   }
 
-  /** Fetches changed audio. The old file keeps playing until the new one is whole. */
+  /**
+   * Brings a finished download up to date with the catalog. A replaced file may be playing, so it
+   * stays until `recoverDownloads` runs at the next launch.
+   */
+  async function refreshDownload(meditationId, signal) {
+    const download = await getDownload(database, meditationId);
+    const meditation = await getMeditation(database, meditationId);
+    if (signal.aborted || download?.state !== 'done' || !meditation) return;
+    if (meditation.audioUrl !== download.meditation.audioUrl) {
+      await downloadFile(meditation, signal);
+    } else if (JSON.stringify(meditation) !== JSON.stringify(download.meditation)) {
+      await saveState(meditation, 'done');
+    }
+  }
+
   async function refreshDownloads() {
-    for (const download of await listDownloads(database)) {
-      const meditation = await getMeditation(database, download.meditationId);
-      if (download.state !== 'done' || !meditation || controllersById.has(meditation.id)) continue;
-      const isAudioChanged = meditation.audioUrl !== download.meditation.audioUrl;
-      const isTextChanged = JSON.stringify(meditation) !== JSON.stringify(download.meditation);
-      if (isAudioChanged) {
-        enqueueTransfer(meditation, async (signal) => {
-          await downloadFile(meditation, signal);
-          audioFiles.remove(download.localPath);
-        });
-      } else if (isTextChanged) {
-        enqueueTransfer(meditation, () => saveState(meditation, 'done'));
+    for (const { meditationId, state } of await listDownloads(database)) {
+      if (state === 'done' && !controllersById.has(meditationId)) {
+        enqueueTransfer(meditationId, (signal) => refreshDownload(meditationId, signal));
       }
     }
   }
@@ -129,7 +135,7 @@ export function createDownloads({ api, database, device, events, runInBackground
     clear() {
       controllersById.forEach((controller) => controller.abort());
       controllersById.clear();
-      audioFiles.listPaths().forEach(audioFiles.remove);
+      audioFiles.listPaths().forEach((path) => audioFiles.remove(path));
     },
 
     start() {

@@ -23,7 +23,7 @@ export async function transferAudio(audioFiles, url, meditation, { signal, onPro
   try {
     await audioFiles.download(url, temporaryPath, {
       signal,
-      onProgress: (bytes) => onProgress(bytes / meditation.audioBytes),
+      onProgress: (bytes) => onProgress(Math.min(1, bytes / meditation.audioBytes)),
     });
     const bytes = audioFiles.getSize(temporaryPath);
     if (bytes !== meditation.audioBytes) {

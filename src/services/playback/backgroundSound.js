@@ -4,6 +4,7 @@ import rain from '../../../assets/sounds/rain.m4a';
 import waves from '../../../assets/sounds/waves.m4a';
 
 const SOURCES = { brook, rain, waves, pad };
+const COUNTDOWN_INTERVAL_MS = 1000;
 
 export const BACKGROUND_SOUNDS = Object.keys(SOURCES);
 
@@ -13,63 +14,64 @@ export function createBackgroundSound(audio) {
   let soundName = null;
   let volume = 0;
   let isPlaying = false;
-  let fade = null;
+  let countdown = null;
 
-  function stop() {
-    const finishedFade = fade;
-    player?.release();
-    player = null;
-    soundName = null;
-    isPlaying = false;
-    fade = null;
-    finishedFade?.onEnd();
-  }
-
-  // The player's status events drive the fade, because timers stop while the screen is locked.
-  function updateFade() {
-    if (!fade) return;
-    const remainingSec = (fade.endTimeMs - performance.now()) / 1000;
-    if (remainingSec <= 0) {
-      stop();
+  function updateCountdown() {
+    if (!countdown) return;
+    const remainingSec = (countdown.endTimeMs - performance.now()) / 1000;
+    if (!player || remainingSec <= 0) {
+      countdown.onEnd();
       return;
     }
-    player.setVolume(volume * Math.min(1, remainingSec / fade.fadeSec));
-    fade.onProgress(remainingSec);
+    player.setVolume(volume * Math.min(1, remainingSec / countdown.fadeSec));
+    countdown.onProgress?.(remainingSec);
+  }
+
+  function setPlaying(shouldPlay) {
+    if (shouldPlay === isPlaying) return;
+    isPlaying = shouldPlay;
+    if (shouldPlay) player?.play();
+    else player?.pause();
   }
 
   return {
-    stop,
+    setPlaying,
+    showOnLockScreen: (lockScreenInfo) => player?.showOnLockScreen(lockScreenInfo),
 
     /** @param {string | null} name One of `BACKGROUND_SOUNDS`, or null for silence. */
-    select(name, nextVolume) {
+    selectSound(name, nextVolume) {
       volume = nextVolume;
-      if (name !== soundName) {
-        player?.release();
-        soundName = name;
-        player =
-          name && audio.createPlayer(SOURCES[name], { isLooping: true, onStatus: updateFade });
-        if (isPlaying) player?.play();
-      }
-      player?.setVolume(volume);
-    },
-
-    setPlaying(shouldPlay) {
-      if (shouldPlay === isPlaying) return;
-      isPlaying = shouldPlay;
-      if (shouldPlay) player?.play();
-      else player?.pause();
-    },
-
-    /** Plays for `durationSec` more, fading over the last `fadeSec`, then calls `onEnd`. */
-    playOut({ durationSec, fadeSec, lockScreenInfo, onProgress, onEnd }) {
-      fade = { endTimeMs: performance.now() + durationSec * 1000, fadeSec, onProgress, onEnd };
-      if (!player) {
-        stop();
+      if (name === soundName) {
+        player?.setVolume(volume);
         return;
       }
-      player.play();
-      // Android ends background playback that has no lock-screen controls.
-      if (lockScreenInfo) player.showOnLockScreen(lockScreenInfo);
+      soundName = name;
+      player?.release();
+      player =
+        name && audio.createPlayer(SOURCES[name], { isLooping: true, onStatus: updateCountdown });
+      player?.setVolume(volume);
+      if (isPlaying) player?.play();
+    },
+
+    /**
+     * Plays for `durationSec` more and fades over the last `fadeSec`. Then it calls `onEnd`, which
+     * must call `release`.
+     */
+    startCountdown({ durationSec, fadeSec, onProgress, onEnd }) {
+      setPlaying(true);
+      // Timers stop while the screen is locked, and status events stop while the player is paused,
+      // so both drive the countdown.
+      const timer = setInterval(updateCountdown, COUNTDOWN_INTERVAL_MS);
+      const endTimeMs = performance.now() + durationSec * 1000;
+      countdown = { timer, endTimeMs, fadeSec, onProgress, onEnd };
+      updateCountdown();
+    },
+
+    release() {
+      clearInterval(countdown?.timer);
+      countdown = null;
+      player?.release();
+      player = null;
     },
   };
 }

@@ -1,6 +1,6 @@
 import { getPlayedSecBetween } from '../../domain/playedTime';
 
-/** iOS reports no stall, so a position that stands still for this long counts as one. */
+/** iOS reports no stall, so a position that does not advance for this long counts as one. */
 const STALL_TIMEOUT_MS = 15_000;
 
 /**
@@ -9,8 +9,10 @@ const STALL_TIMEOUT_MS = 15_000;
  */
 export function openNarration(audio, { uri, startSec, lockScreenInfo, ...callbacks }) {
   const { onProgress, onPlaying, onPaused, onStalled, onFailed, onFinished } = callbacks;
-  let previous = { positionSec: startSec, isPlaying: true, timeMs: performance.now() };
-  let isSeekPending = startSec > 0;
+  let previous = { positionSec: startSec, isPlaying: false, timeMs: performance.now() };
+  let pendingSeek = startSec > 0 ? { positionSec: startSec } : null;
+  let hasLoaded = false;
+  let hasStarted = false;
   let stallTimer;
 
   function restartStallTimer() {
@@ -18,31 +20,48 @@ export function openNarration(audio, { uri, startSec, lockScreenInfo, ...callbac
     stallTimer = setTimeout(onStalled, STALL_TIMEOUT_MS);
   }
 
-  function handleStatus({ positionSec, isPlaying, isLoaded, isBuffering, didFinish, error }) {
-    if (error) {
-      onFailed(new Error(`Playback of ${uri} failed: ${error}`));
-      return;
-    }
-    if (isSeekPending) {
-      if (isLoaded) {
-        isSeekPending = false;
-        player.seekTo(startSec).catch(onFailed);
-      }
-      return;
-    }
+  async function runPendingSeek() {
+    const seek = pendingSeek;
+    await player.seekTo(seek.positionSec);
+    if (pendingSeek !== seek) return;
+    pendingSeek = null;
+    previous = { ...previous, positionSec: seek.positionSec, timeMs: performance.now() };
+  }
 
-    const current = { positionSec, isPlaying, timeMs: performance.now() };
-    const playedSec = getPlayedSecBetween(previous, current);
-    const didStop = previous.isPlaying && !isPlaying && !isBuffering && isLoaded;
+  /** Returns the seconds played since the previous status. */
+  function reportProgress({ positionSec, isPlaying, isBuffering }) {
+    // Android reports a buffering player as playing.
+    const current = {
+      positionSec,
+      isPlaying: isPlaying && !isBuffering,
+      timeMs: performance.now(),
+    };
+    // Until a seek completes, a status can still carry the old position.
+    const playedSec = pendingSeek ? 0 : getPlayedSecBetween(previous, current);
     previous = current;
-    onProgress(positionSec, playedSec);
+    onProgress((pendingSeek ?? current).positionSec, playedSec);
+    return playedSec;
+  }
 
-    if (didFinish) {
+  function handleStatus(status) {
+    if (status.error) {
+      onFailed(new Error(`Playback of ${uri} failed: ${status.error}`));
+      return;
+    }
+    if (status.isLoaded && !hasLoaded) {
+      hasLoaded = true;
+      if (pendingSeek) runPendingSeek().catch(onFailed);
+    }
+    hasStarted ||= status.isPlaying;
+
+    const playedSec = reportProgress(status);
+    if (status.didFinish) {
       onFinished();
-    } else if (isPlaying && playedSec > 0) {
+    } else if (status.isPlaying && playedSec > 0) {
       restartStallTimer();
       onPlaying();
-    } else if (didStop) {
+    } else if (hasStarted && !status.isPlaying && !status.isBuffering) {
+      hasStarted = false;
       onPaused();
     }
   }
@@ -51,11 +70,15 @@ export function openNarration(audio, { uri, startSec, lockScreenInfo, ...callbac
   player.showOnLockScreen(lockScreenInfo);
 
   return {
-    seekTo: player.seekTo,
     setVolume: player.setVolume,
+    /** iOS cannot seek in a source that is still loading, so such a seek runs after the load. */
+    async seekTo(positionSec) {
+      pendingSeek = { positionSec };
+      if (hasLoaded) await runPendingSeek();
+    },
     play() {
-      restartStallTimer();
       player.play();
+      restartStallTimer();
     },
     pause() {
       clearTimeout(stallTimer);
