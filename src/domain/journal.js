@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { array, object, string } from 'yup';
 
-import { countCharacters, foldForSearch } from './text';
+import { countCharacters, foldForSearch, isBlank, sanitizeText } from './text';
 
 export const MAX_BODY_LENGTH = 5000;
 export const MAX_TAG_COUNT = 10;
@@ -18,15 +18,19 @@ export const tagSchema = string()
 export const entrySchema = object({
   body: string()
     .defined()
-    .test('blank', 'body_empty', (body) => body.trim() !== '')
+    .test('blank', 'body_empty', (body) => !isBlank(body))
     .test('length', 'body_too_long', (body) => countCharacters(body) <= MAX_BODY_LENGTH),
   tags: array(tagSchema).required().max(MAX_TAG_COUNT, 'too_many_tags'),
 });
 
 /** Tidies a typed tag. If it differs from one of `knownTags` only in case or accents, returns that. */
 export function normalizeTag(input, knownTags) {
-  const tag = input.replace(/^\s*#/, '').replace(/\s+/g, ' ').trim();
+  const tag = sanitizeText(input).replace(/^\s*#/, '').replace(/\s+/g, ' ').trim();
   return knownTags.find((known) => foldForSearch(known) === foldForSearch(tag)) ?? tag;
+}
+
+export function sanitizeDraft(draft) {
+  return { ...draft, body: sanitizeText(draft.body) };
 }
 
 export function getSearchText({ body, promptText, tags }) {

@@ -1,3 +1,4 @@
+import { max } from 'date-fns/max';
 import { subDays } from 'date-fns/subDays';
 
 import { deleteDraft } from '../../db/journalDrafts';
@@ -10,7 +11,7 @@ import {
   purgeDeletedEntries,
   putEntries,
 } from '../../db/journalEntries';
-import { entrySchema, hasSameContent, RETENTION_DAYS } from '../../domain/journal';
+import { entrySchema, hasSameContent, RETENTION_DAYS, sanitizeDraft } from '../../domain/journal';
 import { getSearchTerms } from '../../domain/text';
 import { validateInput } from '../../domain/validate';
 
@@ -25,17 +26,29 @@ export function createJournal({ database, device, events, runInBackground }) {
     return putEntries(transaction, [{ ...entry, ...changes, updatedAt, isDirty: true }]);
   }
 
+  /** The retention period starts at `updatedAt`, which a clock that was set back must not lower. */
+  function putDeletedEntry(transaction, entry) {
+    const updatedAt = max([new Date(), entry.updatedAt]).toISOString();
+    return putEntries(transaction, [{ ...entry, deleted: true, updatedAt, isDirty: true }]);
+  }
+
+  function putNewEntry(transaction, id, content) {
+    const entry = { id, createdAt: new Date().toISOString(), revision: null };
+    return putChangedEntry(transaction, entry, content);
+  }
+
   async function saveDraftAsEntry(transaction, draft) {
     const { id, body, tags, promptId, promptText, baseBody } = draft;
     const content = { body, tags, promptId, promptText, deleted: false };
     const stored = await getEntry(transaction, id);
-    if (stored && !stored.deleted && hasSameContent(stored, draft)) return;
+    if (!stored) return putNewEntry(transaction, id, content);
+    if (!stored.deleted && hasSameContent(stored, draft)) return undefined;
 
-    // A backup from another phone changed the text during this edit, so both texts are kept.
-    const isConflict = stored && !stored.deleted && ![baseBody, body].includes(stored.body);
-    const newEntry = { id, createdAt: new Date().toISOString(), revision: null };
-    const copy = { ...newEntry, id: device.createId() };
-    await putChangedEntry(transaction, isConflict ? copy : (stored ?? newEntry), content);
+    // A backup from another phone can change the text during an edit. A tombstone has none.
+    const isChangedRemotely = ![baseBody, body, ''].includes(stored.body);
+    if (!isChangedRemotely) return putChangedEntry(transaction, stored, content);
+    if (body !== baseBody) return putNewEntry(transaction, device.createId(), content);
+    return putChangedEntry(transaction, stored, { ...content, body: stored.body });
   }
 
   async function purgeExpiredEntries() {
@@ -52,7 +65,8 @@ export function createJournal({ database, device, events, runInBackground }) {
       listEntries(database, { terms: getSearchTerms(query), tag, ...page }),
 
     /** Turns the editor's draft into an entry. Invalid content rejects and changes nothing. */
-    async saveEntry(draft) {
+    async saveEntry(input) {
+      const draft = sanitizeDraft(input);
       validateInput(entrySchema, draft);
       await runEdit(async (transaction) => {
         await saveDraftAsEntry(transaction, draft);
@@ -64,7 +78,7 @@ export function createJournal({ database, device, events, runInBackground }) {
     deleteEntry: (id) =>
       runEdit(async (transaction) => {
         const entry = await getEntry(transaction, id);
-        if (entry && !entry.deleted) await putChangedEntry(transaction, entry, { deleted: true });
+        if (entry && !entry.deleted) await putDeletedEntry(transaction, entry);
         await deleteDraft(transaction, id);
       }),
 
