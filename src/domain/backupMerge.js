@@ -11,6 +11,22 @@ export function serializeVersion(entry) {
   return JSON.stringify(toBackupEntry(entry));
 }
 
+/** One version keeps the id. The other's text, if it differs, becomes a new entry. */
+function resolveConflict(local, remote, createId) {
+  const createCopy = (entry) => ({ ...entry, id: createId(), revision: null, isDirty: true });
+
+  if (local.deleted || remote.deleted) {
+    // An edit takes precedence over a deletion, whose text stays restorable.
+    const [kept, deleted] = local.deleted ? [remote, local] : [local, remote];
+    const hasOwnText = deleted.body !== '' && deleted.body !== kept.body;
+    return hasOwnText ? [kept, createCopy(deleted)] : [kept];
+  }
+
+  const tags = [...new Set([...local.tags, ...remote.tags])];
+  if (local.body === remote.body && tags.length <= MAX_TAG_COUNT) return [{ ...local, tags }];
+  return [remote, createCopy(local)];
+}
+
 /**
  * Merges the server's version of an entry with the `local` one, which is null for an unknown id.
  * Returns the entries to store. Revisions decide, never timestamps.
@@ -28,11 +44,5 @@ export function mergeRemoteEntry(local, remote, createId) {
   const isOwnUpload = local.uploadedVersion === serializeVersion(remote);
   if (isOwnUpload) return [localEntry];
 
-  // An edit takes precedence over a concurrent deletion.
-  if (local.deleted) return [remoteEntry];
-  if (remote.deleted) return [localEntry];
-
-  const tags = [...new Set([...local.tags, ...remote.tags])];
-  if (local.body === remote.body && tags.length <= MAX_TAG_COUNT) return [{ ...localEntry, tags }];
-  return [remoteEntry, { ...localEntry, id: createId(), revision: null }];
+  return resolveConflict(localEntry, remoteEntry, createId);
 }

@@ -31,13 +31,24 @@ export function createAccount({ api, database, device, events, journalLock, runI
     await secureStorage.deleteItem(TOKEN_KEY);
   }
 
+  /** Does nothing if a sign-out, a sign-in or a refresh has replaced `account` meanwhile. */
+  async function markExpired(account) {
+    await database.runTransaction(async (transaction) => {
+      const current = await getMetadata(transaction, ACCOUNT_KEY);
+      const isCurrent =
+        current?.accountId === account.accountId && current.refreshedAt === account.refreshedAt;
+      if (isCurrent) await setMetadata(transaction, ACCOUNT_KEY, { ...current, isExpired: true });
+    });
+    events.publish('account');
+  }
+
   /** Resolves to the account with its `token`, or to null when signed out or expired. */
   async function getSession() {
     const account = await getAccount();
     if (!account || account.isExpired) return null;
     const token = await secureStorage.getItem(TOKEN_KEY);
     if (token) return { ...account, token };
-    await saveAccount({ ...account, isExpired: true });
+    await markExpired(account);
     return null;
   }
 
@@ -50,9 +61,7 @@ export function createAccount({ api, database, device, events, journalLock, runI
     try {
       return await request(session.token);
     } catch (error) {
-      if (error.code === 'unauthorized' && (await isCurrentSession(session))) {
-        await saveAccount({ ...(await getAccount()), isExpired: true });
-      }
+      if (error.code === 'unauthorized') await markExpired(session);
       throw error;
     }
   }

@@ -19,6 +19,13 @@ function getRejectedIndexes(error) {
   return paths.flatMap((path) => path.match(/^entries\.(\d+)/)?.[1] ?? []).map(Number);
 }
 
+function assertResultsMatchBatch(results, batch) {
+  const resultIds = new Set(results.map(({ id }) => id));
+  if (results.length === batch.length && batch.every(({ id }) => resultIds.has(id))) return;
+  const message = `The ${results.length} result ids differ from the ${batch.length} uploaded ids.`;
+  throw new AppError('unexpected_response', message);
+}
+
 /** Moves journal entries between the phone and one account, with a transaction per page. */
 export function createBackupTransfer({ api, database, device, events }, { accountId, token }) {
   const runTransaction = (task) => runForAccount(database, accountId, task);
@@ -76,11 +83,7 @@ export function createBackupTransfer({ api, database, device, events }, { accoun
   async function uploadBatch(batch) {
     const body = batch.map((entry) => ({ ...toBackupEntry(entry), baseRevision: entry.revision }));
     const { accepted, conflicts } = await api.uploadEntries(token, body);
-    const resultCount = accepted.length + conflicts.length;
-    if (resultCount !== batch.length) {
-      const message = `The reply covers ${resultCount} of ${batch.length} entries.`;
-      throw new AppError('unexpected_response', message);
-    }
+    assertResultsMatchBatch([...accepted, ...conflicts], batch);
     const isChanged = await runTransaction(async (transaction) => {
       await confirmAccepted(transaction, accepted);
       return mergeRemoteEntries(transaction, conflicts);
