@@ -9,11 +9,7 @@ import { Root } from './Root';
  */
 export function registerApp(services, overlay) {
   services.runInBackground('keep splash screen', preventAutoHideAsync);
-  services.device.notifications.setBackgroundHandler((event) =>
-    services.runInBackground('handle notification event', () =>
-      services.reminders.handleEvent(event),
-    ),
-  );
+  services.reminders.registerEventHandler();
   services.widgetSync.registerHeadlessTask();
 
   registerRootComponent(function App() {

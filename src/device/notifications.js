@@ -17,8 +17,11 @@ const PERMISSIONS = {
 
 const EVENT_TYPES = { [EventType.PRESS]: 'press', [EventType.DELIVERED]: 'delivered' };
 
+let pendingPermissionRequest = null;
+
 function toEvent({ type, detail }) {
-  return { type: EVENT_TYPES[type], route: detail.notification?.data?.route };
+  const { id, data } = detail.notification ?? {};
+  return { type: EVENT_TYPES[type], id, route: data?.route };
 }
 
 /** Android renders a title and a body as HTML. */
@@ -27,7 +30,8 @@ function toPlatformText(text) {
 }
 
 async function scheduleNotification({ id, channel, title, body, route, date, repeatsDaily }) {
-  await notifee.createChannel(channel);
+  // An Android channel without a `sound` is silent, and cannot be changed once it exists.
+  await notifee.createChannel({ ...channel, sound: 'default' });
   await notifee.createTriggerNotification(
     {
       id,
@@ -52,13 +56,26 @@ async function scheduleNotification({ id, channel, title, body, route, date, rep
   );
 }
 
+/** Adds each of `planned`, or replaces the pending notification with the same id. */
+async function schedule(planned) {
+  for (const notification of planned) await scheduleNotification(notification);
+}
+
 /** The only module that uses Notifee. */
 export const notifications = {
+  schedule,
+
   /** Android reports `denied` before the first request, too. */
   getPermission: async () =>
     PERMISSIONS[(await notifee.getNotificationSettings()).authorizationStatus],
 
-  requestPermission: () => notifee.requestPermission(),
+  /** On Android, a second native request would leave the first one's promise pending forever. */
+  requestPermission() {
+    pendingPermissionRequest ??= notifee.requestPermission().finally(() => {
+      pendingPermissionRequest = null;
+    });
+    return pendingPermissionRequest;
+  },
 
   openSystemSettings: () =>
     Platform.OS === 'android' ? notifee.openNotificationSettings() : Linking.openSettings(),
@@ -69,7 +86,7 @@ export const notifications = {
     for (const id of await notifee.getTriggerNotificationIds()) {
       if (!plannedIds.has(id)) await notifee.cancelTriggerNotification(id);
     }
-    for (const notification of planned) await scheduleNotification(notification);
+    await schedule(planned);
   },
 
   /** Removes pending and displayed notifications. */
@@ -81,8 +98,13 @@ export const notifications = {
     return (await notifee.getInitialNotification())?.notification.data?.route ?? null;
   },
 
-  subscribe: (listener) => notifee.onForegroundEvent((event) => listener(toEvent(event))),
-
-  /** Must be called while the entry file loads. */
-  setBackgroundHandler: (handler) => notifee.onBackgroundEvent((event) => handler(toEvent(event))),
+  /**
+   * Must be called while the entry file loads. Android runs it with no screen open, and iOS sends
+   * the tap that launched the app one second after that, whether or not anything listens.
+   */
+  setEventHandler(handler) {
+    const handleEvent = (event) => handler(toEvent(event));
+    notifee.onForegroundEvent(handleEvent);
+    notifee.onBackgroundEvent(handleEvent);
+  },
 };

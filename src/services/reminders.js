@@ -13,8 +13,8 @@ import {
 } from '../domain/reminders';
 import { validateInput } from '../domain/validate';
 import { i18n } from '../i18n';
+import { formatReference } from '../i18n/format';
 import { createCoalescedTask } from './coalescedTask';
-import { combineCleanups } from './eventBus';
 
 /** The notification library rejects a time that has passed when the call reaches it. */
 const MIN_LEAD_TIME_MS = 5000;
@@ -37,7 +37,7 @@ function createVerseNotification(verse) {
   return {
     id: `verse-${verse.date}`,
     channel: { id: 'verse', name: i18n.t('today.verseOfTheDay') },
-    title: verse.reference,
+    title: formatReference(verse.reference),
     body: verse.text,
     route: '/',
     date: combineDateAndTime(verse.date, VERSE_NOTIFICATION_TIME),
@@ -49,6 +49,13 @@ function createVerseNotification(verse) {
 export function createReminders({ database, device, events, settings, runInBackground }) {
   const { notifications } = device;
   const store = createStore(() => ({ pendingRoute: null }));
+  let isLaunchRouteRead = false;
+
+  const hasPermission = async () => (await notifications.getPermission()) === 'granted';
+
+  async function requestPermission() {
+    if (!(await hasPermission())) await notifications.requestPermission();
+  }
 
   async function planNotifications(reminders) {
     const earliest = new Date(Date.now() + MIN_LEAD_TIME_MS);
@@ -64,13 +71,10 @@ export function createReminders({ database, device, events, settings, runInBackg
     ];
   }
 
-  /**
-   * Recomputes every trigger from the local wall-clock time. Android repeats after a fixed 24
-   * hours, so this also runs on each delivery. Fixed ids make a repeated call replace, not add.
-   */
+  /** Recomputes every trigger from the local time. Fixed ids make a repeated call replace, not add. */
   const reschedule = createCoalescedTask(async () => {
     const reminders = await listReminders(database);
-    const isGranted = (await notifications.getPermission()) === 'granted';
+    const isGranted = await hasPermission();
     await notifications.replaceScheduled(isGranted ? await planNotifications(reminders) : []);
 
     for (const { slot, enabled, notificationId: storedId } of reminders) {
@@ -83,40 +87,64 @@ export function createReminders({ database, device, events, settings, runInBackg
     events.publish('reminders');
   });
 
+  /**
+   * Android repeats after a fixed 24 hours, so a delivered reminder is recomputed, and further
+   * verses are added. Nothing else changes: another inexact alarm may be due but not yet delivered.
+   */
+  async function scheduleAfterDelivery(deliveredId) {
+    const planned = await planNotifications(await listReminders(database));
+    await notifications.schedule(
+      planned.filter(({ id, repeatsDaily }) => id === deliveredId || !repeatsDaily),
+    );
+  }
+
   async function saveReminder(slot, changes) {
     if ('time' in changes) validateInput(createTimeSchema(slot), changes.time);
     await database.runTransaction((transaction) => updateReminder(transaction, slot, changes));
     events.publish('reminders');
   }
 
-  /** Handles a notification event in the foreground, in the background or in a headless task. */
-  async function handleEvent({ type, route }) {
+  async function handleEvent({ type, id, route }) {
     if (type === 'press') store.setState({ pendingRoute: route });
-    if (type === 'delivered') await reschedule();
+    if (type === 'delivered') await scheduleAfterDelivery(id);
+  }
+
+  /** Android keeps reporting an old tap when it recreates the activity, so it is read only once. */
+  async function readLaunchRoute() {
+    if (isLaunchRouteRead) return;
+    isLaunchRouteRead = true;
+    const route = await notifications.getLaunchRoute();
+    if (route) store.setState({ pendingRoute: route });
   }
 
   return {
     store,
-    handleEvent,
     listReminders: () => listReminders(database),
     getPermission: notifications.getPermission,
     openSystemSettings: notifications.openSystemSettings,
     clearPendingRoute: () => store.setState({ pendingRoute: null }),
 
+    /** Handles notification events in the foreground, in the background and in a headless task. */
+    registerEventHandler: () =>
+      notifications.setEventHandler((event) =>
+        runInBackground('handle notification event', () => handleEvent(event)),
+      ),
+
     /** Stores `changesBySlot`, asks for permission if one turns a reminder on, and reschedules. */
     async updateReminders(changesBySlot) {
       const entries = Object.entries(changesBySlot);
       for (const [slot, changes] of entries) await saveReminder(slot, changes);
-      if (entries.some(([, changes]) => changes.enabled)) await notifications.requestPermission();
+      if (entries.some(([, changes]) => changes.enabled)) await requestPermission();
       await reschedule();
     },
 
     async setVerseNotify(verseNotify) {
       await settings.updateSettings({ verseNotify });
-      if (verseNotify) await notifications.requestPermission();
+      if (verseNotify) await requestPermission();
       await reschedule();
     },
 
+    /** Call it after the tables were emptied. `reschedule` waits for any run on the old records. */
     async clear() {
       await reschedule();
       await notifications.cancelAll();
@@ -125,16 +153,8 @@ export function createReminders({ database, device, events, settings, runInBackg
     start() {
       const requestReschedule = () => runInBackground('schedule notifications', reschedule);
       requestReschedule();
-      runInBackground('read launch notification', async () => {
-        const route = await notifications.getLaunchRoute();
-        if (route) await handleEvent({ type: 'press', route });
-      });
-      return combineCleanups([
-        events.subscribe(['active', 'catalog', 'dayChanged'], requestReschedule),
-        notifications.subscribe((event) =>
-          runInBackground('handle notification event', () => handleEvent(event)),
-        ),
-      ]);
+      runInBackground('read launch notification', readLaunchRoute);
+      return events.subscribe(['active', 'catalog', 'dayChanged'], requestReschedule);
     },
   };
 }
