@@ -6,7 +6,8 @@ export function useCloseScreen() {
   const navigation = useNavigation();
   return useCallback(() => {
     if (!navigation.isFocused()) return;
-    if (router.canGoBack()) router.back();
+    // Unlike `router.back`, which is queued, this removes the focus before it returns.
+    if (navigation.canGoBack()) navigation.goBack();
     else router.replace('/');
   }, [navigation]);
 }
@@ -14,5 +15,7 @@ export function useCloseScreen() {
 /** Closes every pushed screen, then opens `route`. */
 export function openFromRoot(route) {
   if (router.canDismiss()) router.dismissAll();
+  // `canDismiss` is false for the one screen that a link opened on a cold start.
+  else if (router.canGoBack()) router.back();
   router.navigate(route);
 }
