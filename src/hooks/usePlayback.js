@@ -25,6 +25,7 @@ export function usePlaybackControls() {
     skipBy: (offsetSec) => seekTo(playback.store.getState().positionSec + offsetSec),
     stopSession: playback.stopSession,
     closeSession: playback.closeSession,
+    finishRating: playback.finishRating,
   };
 }
 
@@ -51,13 +52,14 @@ export function useStartMeditation() {
   return useAction(playback.startMeditation, { onSuccess: (_result, id) => openPlayer(id) }).run;
 }
 
-/** Starts the meditation when the player was opened by a link, with no session for it yet. */
+/** Starts the meditation when a link opened the player, so that the screen has had no session. */
 export function useAutoplay(meditationId, isAvailable) {
   const { playback, runInBackground } = useServices();
+  const hasSession = useMeditationSession(meditationId) !== null;
   useEffect(() => {
-    if (!isAvailable || playback.store.getState().meditation?.id === meditationId) return;
+    if (!isAvailable || hasSession) return;
     runInBackground('start meditation', () => playback.startMeditation(meditationId));
-  }, [isAvailable, meditationId, playback, runInBackground]);
+  }, [hasSession, isAvailable, meditationId, playback, runInBackground]);
 }
 
 export function useSoundSettings() {

@@ -12,6 +12,7 @@ const IDLE_STATE = {
   positionSec: 0,
   errorCode: null,
   result: null,
+  isRatingFinished: false,
   sleepTimerMin: null,
   sleepRemainingMin: null,
 };
@@ -38,11 +39,17 @@ export function createPlayback(context) {
     store.setState(IDLE_STATE);
   }
 
+  /** Silences an ended session. It stays open while its rating is still to be given. */
+  function silenceSession() {
+    if (store.getState().isRatingFinished) closeSession();
+    else releaseAudio();
+  }
+
   /** The audio session stays active, so that another app's music does not resume in between. */
   function replaceSession(meditation) {
     session?.release();
     store.setState({ ...IDLE_STATE, meditation });
-    session = createMeditationSession(context, { meditation, store, onSilent: releaseAudio });
+    session = createMeditationSession(context, { meditation, store, onSilent: silenceSession });
   }
 
   return {
@@ -55,7 +62,7 @@ export function createPlayback(context) {
 
     /** Silences everything. A narration keeps its position, and a running sleep timer ends. */
     pause() {
-      if (hasEnded()) releaseAudio();
+      if (hasEnded()) silenceSession();
       else session?.pause();
     },
 
@@ -77,6 +84,12 @@ export function createPlayback(context) {
       session.endSession();
       releaseAudio();
       return true;
+    },
+
+    /** Closes the ended session now, or when its running sleep timer ends. */
+    finishRating() {
+      if (store.getState().sleepRemainingMin) store.setState({ isRatingFinished: true });
+      else closeSession();
     },
 
     start: () => events.subscribe(['background'], () => session?.saveLog()),
