@@ -9,6 +9,13 @@ import { useTheme } from '../src/theme/ThemeProvider';
 /** Puts the tabs under a screen that a link opens from a cold start. */
 export const unstable_settings = { anchor: '(tabs)' };
 
+// iOS swipes back from anywhere by default, so a drifting thumb would end an exercise.
+const EXERCISE_OPTIONS = {
+  animation: 'fade',
+  animationDuration: 150,
+  fullScreenGestureEnabled: false,
+};
+
 export function ErrorBoundary({ error, retry }) {
   return <FailureScreen error={error} onRetry={retry} />;
 }
@@ -33,10 +40,12 @@ export default function RootLayout() {
         <Stack.Screen name="onboarding/length" />
         <Stack.Screen name="onboarding/reminders" />
       </Stack.Protected>
-      <Stack.Screen name="anxious" options={{ animation: 'fade', animationDuration: 150 }} />
-      <Stack.Screen name="breathe/session" options={{ animation: 'fade' }} />
+      <Stack.Screen name="anxious" options={EXERCISE_OPTIONS} />
+      <Stack.Screen name="breathe/session" options={EXERCISE_OPTIONS} />
       <Stack.Screen
         name="meditation/[id]"
+        // There is one session, so a link to another meditation reuses this screen.
+        dangerouslySingular={() => 'player'}
         // A swipe back would compete with the scrubber.
         options={{
           animation: isMotionReduced ? 'fade' : 'slide_from_bottom',

@@ -9,6 +9,7 @@ import { QueryContent } from '../../src/components/QueryContent';
 import { Screen } from '../../src/components/Screen';
 import { useMeditation } from '../../src/hooks/useCatalog';
 import { useAutoplay, useMeditationSession } from '../../src/hooks/usePlayback';
+import { ThemeProvider } from '../../src/theme/ThemeProvider';
 
 export default function MeditationScreen() {
   const { t } = useTranslation();
@@ -18,8 +19,14 @@ export default function MeditationScreen() {
   const meditation = session?.meditation ?? query.data;
   useAutoplay(id, Boolean(query.data));
 
-  if (session?.result) return <MeditationClosing {...session} />;
-  if (meditation) return <Player meditation={meditation} />;
+  if (meditation) {
+    // The player is dark in both themes, because it can be open beside someone falling asleep.
+    return (
+      <ThemeProvider scheme="dark">
+        {session?.result ? <MeditationClosing {...session} /> : <Player meditation={meditation} />}
+      </ThemeProvider>
+    );
+  }
   return (
     <Screen header={<NavigationHeader />}>
       <QueryContent query={query} skeleton={null}>

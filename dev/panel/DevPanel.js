@@ -32,5 +32,5 @@ export function DevPanel() {
 }
 
 const styles = StyleSheet.create({
-  button: { position: 'absolute', top: '45%', right: -14, opacity: 0.6 },
+  button: { position: 'absolute', top: '45%', right: 0, opacity: 0.6 },
 });

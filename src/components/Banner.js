@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { radius, spacing } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
 import { Icon } from './Icon';
@@ -20,18 +21,19 @@ export function Banner({
   actionLabel,
   onAction,
 }) {
-  const { colors } = useTheme();
+  const { colors, isCompact } = useTheme();
   const { foreground, background } = TONES[tone];
+  useAnnouncement(tone === 'info' ? null : message);
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
-      <Icon name={icon} color={foreground} />
+      {!isCompact && <Icon name={icon} color={foreground} />}
       <View style={styles.texts}>
-        <Text role="alert" aria-live="polite" variant="caption" color={foreground}>
+        <Text role="alert" maxScale={1.6} variant="caption" color={foreground}>
           {message}
         </Text>
         {actionLabel && (
           <Touchable label={actionLabel} onPress={() => onAction()} style={styles.action}>
-            <Text variant="control" color={foreground} style={styles.actionLabel}>
+            <Text variant="control" maxScale={1.6} color={foreground} style={styles.actionLabel}>
               {actionLabel}
             </Text>
           </Touchable>

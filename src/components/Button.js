@@ -11,13 +11,14 @@ const VARIANTS = {
   primary: { foreground: 'onBrand', background: 'transparent' },
   secondary: { foreground: 'accent', background: 'secondaryButton' },
   danger: { foreground: 'danger', background: 'dangerSurface' },
-  text: { foreground: 'accent', background: 'transparent' },
+  text: { foreground: 'accent', background: 'transparent', isPlain: true },
+  mutedText: { foreground: 'muted', background: 'transparent', isPlain: true },
 };
 
 /** While `isBusy`, the button shows a spinner and ignores presses. */
 export function Button({ label, icon, variant = 'primary', isBusy, onPress, style, ...props }) {
   const { colors } = useTheme();
-  const { foreground, background } = VARIANTS[variant];
+  const { foreground, background, isPlain } = VARIANTS[variant];
   return (
     <Touchable
       label={label}
@@ -25,7 +26,7 @@ export function Button({ label, icon, variant = 'primary', isBusy, onPress, styl
       onPress={isBusy ? undefined : () => onPress()}
       style={[
         styles.button,
-        variant === 'text' && styles.textButton,
+        isPlain && styles.textButton,
         { backgroundColor: colors[background] },
         style,
       ]}
@@ -43,6 +44,7 @@ export function Button({ label, icon, variant = 'primary', isBusy, onPress, styl
 
 const styles = StyleSheet.create({
   button: {
+    minWidth: 140,
     minHeight: BUTTON_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
@@ -52,6 +54,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radius.medium,
   },
-  textButton: { minHeight: TOUCH_TARGET, paddingHorizontal: spacing.sm },
+  textButton: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, paddingHorizontal: spacing.sm },
   label: { flexShrink: 1 },
 });

@@ -1,4 +1,5 @@
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN, spacing } from '../theme/metrics';
 import { QueryContent } from './QueryContent';
@@ -15,8 +16,11 @@ export function CardList({
   header,
   skeleton,
   emptyState,
-  bottomPadding = spacing.xl,
+  bottomPadding,
 }) {
+  const insets = useSafeAreaInsets();
+  const paddingBottom = bottomPadding ?? insets.bottom + spacing.xl;
+
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
   }
@@ -37,7 +41,7 @@ export function CardList({
       windowSize={7}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={[styles.content, { paddingBottom: bottomPadding }]}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
     />
   );
 }

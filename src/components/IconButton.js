@@ -10,7 +10,7 @@ const VARIANTS = {
   tinted: { foreground: 'accent', background: 'tintedSurface' },
   selected: { foreground: 'onAccent', background: 'accent' },
   plain: { foreground: 'muted', background: 'transparent' },
-  onArtwork: { foreground: 'onBrand', background: 'onBrandSurface' },
+  onArtwork: { foreground: 'onBrand', background: 'onBrandSurface', border: 'onBrandControl' },
   plainOnArtwork: { foreground: 'onBrand', background: 'transparent' },
 };
 
@@ -24,13 +24,14 @@ export function IconButton({
   ...props
 }) {
   const { colors } = useTheme();
-  const { foreground, background } = VARIANTS[variant];
+  const { foreground, background, border } = VARIANTS[variant];
   return (
     <Touchable
       onPress={() => onPress()}
       style={[
         styles.button,
         { width: size, height: size, backgroundColor: colors[background] },
+        border && { borderWidth: 1, borderColor: colors[border] },
         style,
       ]}
       {...props}

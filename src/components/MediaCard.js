@@ -40,7 +40,7 @@ export function MediaCard({
             {badge}
           </View>
           {description && (
-            <Text variant="caption" numberOfLines={isCompact ? 2 : 1}>
+            <Text variant="caption" numberOfLines={2}>
               {description}
             </Text>
           )}
@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: 2 },
   subtitleRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   subtitle: { flexShrink: 1 },
-  action: { marginLeft: -spacing.md, marginRight: spacing.xs },
+  action: { marginLeft: -spacing.md, marginRight: spacing.sm },
 });

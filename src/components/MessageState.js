@@ -21,7 +21,11 @@ export function MessageState({ theme = 'general', title, message, isLarge = fals
         <Text variant={isLarge ? 'title' : 'heading'} role="heading" align="center">
           {title}
         </Text>
-        {message && <Text align="center">{message}</Text>}
+        {message && (
+          <Text align="center" maxScale={1.5}>
+            {message}
+          </Text>
+        )}
       </View>
       {children}
     </View>

@@ -32,7 +32,7 @@ export function NavigationHeader({
       <View style={styles.center}>
         {center}
         {title && (
-          <Text variant="bodyStrong" role="heading" align="center" maxFontSizeMultiplier={1.3}>
+          <Text variant="bodyStrong" role="heading" align="center" maxScale={1.25}>
             {title}
           </Text>
         )}

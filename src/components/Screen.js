@@ -12,7 +12,7 @@ import { GradientFill } from './GradientFill';
  * `footer` that stays above the keyboard. With large text the footer scrolls with the content,
  * unless `avoidsKeyboard` is set.
  *
- * Set `isScrollable={false}` when the content is a list, and `isTab` when the tab bar provides
+ * Set `isScrollable={false}` when the content is a `CardList`, and `isTab` when the tab bar provides
  * the bottom inset.
  */
 export function Screen({
@@ -27,6 +27,9 @@ export function Screen({
   const { isCompact } = useTheme();
   const bottomInset = isTab ? 0 : insets.bottom;
   const isFooterInline = isCompact && isScrollable && !avoidsKeyboard;
+  const hasFixedFooter = Boolean(footer) && !isFooterInline;
+  // Without a fixed footer, content scrolls under the home indicator and ends above it.
+  const contentStyle = { paddingBottom: spacing.xl + (hasFixedFooter ? 0 : bottomInset) };
 
   return (
     <View style={styles.fill}>
@@ -38,17 +41,22 @@ export function Screen({
         keyboardVerticalOffset={-bottomInset}
         style={styles.fill}
       >
-        <View style={[styles.fill, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
+        <View style={[styles.fill, { paddingTop: insets.top }]}>
           {header}
           {isScrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.content, contentStyle]}
+            >
               {children}
               {footer && isFooterInline && <View style={styles.inlineFooter}>{footer}</View>}
             </ScrollView>
           ) : (
             children
           )}
-          {footer && !isFooterInline && <View style={styles.footer}>{footer}</View>}
+          {hasFixedFooter && (
+            <View style={[styles.footer, { marginBottom: bottomInset }]}>{footer}</View>
+          )}
         </View>
       </KeyboardAvoidingView>
     </View>
@@ -62,7 +70,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: spacing.sm,
-    paddingBottom: spacing.xl,
   },
   footer: {
     gap: spacing.sm,

@@ -9,7 +9,7 @@ export function ScreenIntro({ overline, title, message }) {
     <View style={styles.intro}>
       {overline && <Text variant="label">{overline}</Text>}
       <Text variant="title">{title}</Text>
-      {message && <Text>{message}</Text>}
+      {message && <Text maxScale={1.5}>{message}</Text>}
     </View>
   );
 }

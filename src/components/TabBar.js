@@ -42,6 +42,11 @@ export function TabBar({ state, navigation, insets }) {
               key={key}
               role="tab"
               label={t(`tabs.${name}`)}
+              // VoiceOver speaks no role for a tab.
+              accessibilityHint={t('tabs.position', {
+                number: index + 1,
+                total: state.routes.length,
+              })}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(name)}
               style={styles.tab}

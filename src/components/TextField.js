@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { BUTTON_HEIGHT, radius, spacing } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
 import { Text } from './Text';
@@ -11,6 +12,7 @@ export function TextField({ label, errorMessage, style, ...inputProps }) {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const idleBorderColor = isFocused ? colors.accent : colors.outline;
+  useAnnouncement(errorMessage);
   return (
     <View style={styles.field}>
       <Text aria-hidden variant="label">
@@ -31,7 +33,7 @@ export function TextField({ label, errorMessage, style, ...inputProps }) {
         {...inputProps}
       />
       {errorMessage && (
-        <Text role="alert" aria-live="polite" variant="caption" color="danger">
+        <Text role="alert" variant="caption" color="danger">
           {errorMessage}
         </Text>
       )}

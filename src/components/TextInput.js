@@ -6,11 +6,11 @@ import { getTextProps } from '../theme/typography';
 /** A borderless input in the theme's type and colors. `label` is its accessible name. */
 export function TextInput({ label, variant = 'body', style, ...props }) {
   const theme = useTheme();
-  const textProps = getTextProps(variant, theme, 'heading');
+  const textProps = getTextProps(variant, theme, { color: 'heading' });
   return (
     <NativeTextInput
       aria-label={label}
-      maxFontSizeMultiplier={textProps.maxFontSizeMultiplier}
+      {...textProps}
       placeholderTextColor={theme.colors.muted}
       cursorColor={theme.colors.accent}
       keyboardAppearance={theme.scheme}

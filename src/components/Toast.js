@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { hideToast, useToast } from '../hooks/useToast';
 import { radius, SCREEN_MARGIN, spacing } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
@@ -15,10 +16,10 @@ export function Toast() {
   const toast = useToast();
   const insets = useSafeAreaInsets();
   const { colors, shadows } = useTheme();
+  useAnnouncement(toast?.message);
 
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(hideToast, VISIBLE_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
@@ -33,7 +34,7 @@ export function Toast() {
       ]}
     >
       <Icon name={toast.isError ? 'alert-circle' : 'checkmark-circle'} color="onBrand" />
-      <Text role="alert" variant="control" color="onBrand" style={styles.message}>
+      <Text role="alert" variant="control" maxScale={1.6} color="onBrand" style={styles.message}>
         {toast.message}
       </Text>
     </View>

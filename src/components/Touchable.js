@@ -13,10 +13,10 @@ export function Touchable({ label, role = 'button', disabled = false, style, ...
       disabled={disabled}
       style={({ pressed }) => [
         styles.target,
+        disabled && styles.disabled,
         style,
         pressed && styles.pressed,
         pressed && !isMotionReduced && styles.pressedScale,
-        disabled && styles.disabled,
       ]}
       {...props}
     />

@@ -57,6 +57,11 @@ export function formatReference(reference) {
   return reference.replace(/(\d)-(\d)/g, '$1–$2');
 }
 
+/** Marks a passage that begins in the middle of a sentence. */
+export function formatPassage(text) {
+  return /^[a-z]/.test(text) ? `…${text}` : text;
+}
+
 export function formatCitation(reference, translation) {
   return `${formatReference(reference)} · ${translation}`;
 }

@@ -28,6 +28,7 @@ export function ThemeProvider({ scheme, textScale, children }) {
     return {
       scheme: activeScheme,
       textScale: activeTextScale,
+      fontScale,
       isCompact,
       colors,
       shadows: {
@@ -35,7 +36,7 @@ export function ThemeProvider({ scheme, textScale, children }) {
         raised: { boxShadow: `0 8px 20px ${colors.raisedShadow}` },
       },
     };
-  }, [activeScheme, activeTextScale, isCompact]);
+  }, [activeScheme, activeTextScale, fontScale, isCompact]);
 
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

@@ -34,17 +34,20 @@ const variants = {
 
 const LABEL_STYLE = { textTransform: 'uppercase', letterSpacing: 0.9 };
 
-/** Returns the `style` and `maxFontSizeMultiplier` of a `Text` or `TextInput`. */
-export function getTextProps(variantName, { colors, textScale }, colorName) {
+/**
+ * Returns the props of a native `Text` or `TextInput`. The system font scale is applied here,
+ * because Android's `maxFontSizeMultiplier` limits the font size but not the line height.
+ */
+export function getTextProps(variantName, theme, { color, maxScale }) {
   const variant = variants[variantName];
-  const scale = Math.min(textScale, variant.maxScale);
+  const scale = Math.min(theme.textScale * theme.fontScale, maxScale ?? variant.maxScale);
   return {
-    maxFontSizeMultiplier: variant.maxScale / scale,
+    allowFontScaling: false,
     style: {
       fontFamily: variant.font,
       fontSize: variant.size * scale,
       lineHeight: variant.lineHeight * scale,
-      color: colors[colorName ?? variant.color],
+      color: theme.colors[color ?? variant.color],
       ...(variantName === 'label' && LABEL_STYLE),
     },
   };

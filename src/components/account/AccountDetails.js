@@ -12,6 +12,7 @@ import { MessageState } from '../MessageState';
 import { NavigationHeader } from '../NavigationHeader';
 import { Screen } from '../Screen';
 import { BackupStatusCard } from './BackupStatusCard';
+import { PrivacyNote } from './PrivacyNote';
 
 export function AccountDetails({ account }) {
   const { t } = useTranslation();
@@ -68,6 +69,7 @@ export function AccountDetails({ account }) {
           onPress={() => setIsConfirming(true)}
         />
       </RowCard>
+      <PrivacyNote />
       {isConfirming && (
         <ConfirmSheet
           title={t('account.delete.title')}

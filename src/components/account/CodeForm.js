@@ -1,3 +1,4 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -13,7 +14,7 @@ import { Screen } from '../Screen';
 import { ScreenIntro } from '../ScreenIntro';
 import { TextField } from '../TextField';
 
-/** `request` is the `{email, resendAtMs}` of the code that was sent. */
+/** `request` is the result of `useRequestCode`. */
 export function CodeForm({ request, onResent, onBack }) {
   const { t } = useTranslation();
   const [code, setCode] = useState('');
@@ -23,6 +24,8 @@ export function CodeForm({ request, onResent, onBack }) {
     onResent(nextRequest);
     showToast(t('account.code.resent'));
   });
+  // Android Back and the iOS swipe return to the email step, as the header's button does.
+  usePreventRemove(true, onBack);
   const error = resend.error ?? verify.error;
 
   function updateCode(text) {
@@ -72,9 +75,10 @@ export function CodeForm({ request, onResent, onBack }) {
             ? t('account.code.resendIn', { time: formatClock(resendInSec) })
             : t('account.code.resend')
         }
-        variant="text"
+        variant={resendInSec > 0 ? 'mutedText' : 'text'}
         disabled={resendInSec > 0}
         isBusy={resend.isPending}
+        style={styles.resend}
         onPress={resendCode}
       />
     </Screen>
@@ -82,5 +86,7 @@ export function CodeForm({ request, onResent, onBack }) {
 }
 
 const styles = StyleSheet.create({
+  // The countdown is information, so the disabled button is not dimmed.
+  resend: { opacity: 1 },
   code: { minHeight: 64, textAlign: 'center', letterSpacing: 12 },
 });

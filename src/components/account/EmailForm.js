@@ -4,11 +4,11 @@ import { useRequestCode } from '../../hooks/useSignIn';
 import { describeError } from '../../i18n/describeError';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
-import { InfoCard } from '../InfoCard';
 import { NavigationHeader } from '../NavigationHeader';
 import { Screen } from '../Screen';
 import { ScreenIntro } from '../ScreenIntro';
 import { TextField } from '../TextField';
+import { PrivacyNote } from './PrivacyNote';
 
 export function EmailForm({ email, isExpired, onChangeEmail, onSent, onSignOut }) {
   const { t } = useTranslation();
@@ -52,12 +52,7 @@ export function EmailForm({ email, isExpired, onChangeEmail, onSent, onSignOut }
           onAction={onSignOut}
         />
       )}
-      <InfoCard
-        isBrief
-        icon="shield-checkmark-outline"
-        title={t('account.signIn.privacyTitle')}
-        message={t('account.signIn.privacyMessage')}
-      />
+      <PrivacyNote />
     </Screen>
   );
 }

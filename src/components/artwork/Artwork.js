@@ -35,6 +35,11 @@ export const Artwork = memo(function Artwork({
   const horizonY = height - waterHeight;
   const landscape = createLandscape({ seed, width, horizonY, waterHeight, scale });
   const { sun } = landscape;
+  // The glow would lighten the sky behind the text.
+  const glowRadius = Math.min(
+    sun.radius * 3,
+    textHeight ? sun.y - textHeight + sun.radius / 2 : Infinity,
+  );
   const hills = landscape.hillPaths.map((path, index) => (
     <Path key={index} d={path} fill={scene.hills[index]} />
   ));
@@ -63,7 +68,7 @@ export const Artwork = memo(function Artwork({
       <Rect width={width} height={horizonY + 1} fill={`url(#${id}sky)`} />
       {scene.hasStars &&
         landscape.stars.map((star, index) => <Circle key={index} fill={scene.light} {...star} />)}
-      <Circle cx={sun.x} cy={sun.y} r={sun.radius * 3} fill={`url(#${id}glow)`} />
+      <Circle cx={sun.x} cy={sun.y} r={glowRadius} fill={`url(#${id}glow)`} />
       <Circle cx={sun.x} cy={sun.y} r={sun.radius} fill={scene.light} />
       {hills}
       <Rect y={horizonY} width={width} height={waterHeight} fill={`url(#${id}water)`} />

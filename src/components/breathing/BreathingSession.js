@@ -50,7 +50,7 @@ export function BreathingSession({ pattern, minutes, onFinish }) {
 
   const footer = (
     <>
-      <Text color="muted" align="center">
+      <Text color="muted" align="center" maxScale={1.3}>
         {t('breathing.status', {
           number: cycleNumber,
           total: cycleCount,

@@ -59,11 +59,7 @@ export function DevotionalReader({ devotional }) {
           content={{ heading: title, text: passageText, caption, theme }}
         />
       </NavigationHeader>
-      <ScrollView
-        tabIndex={0}
-        style={styles.roundedTop}
-        contentContainerStyle={styles.scrollContent}
-      >
+      <ScrollView style={styles.roundedTop} contentContainerStyle={styles.scrollContent}>
         <View style={[styles.page, styles.roundedTop, surfaceStyle]}>
           <View style={styles.titles}>
             <Text variant="label">{`${formatLocalDate(date, 'monthDay')} · ${readingTime}`}</Text>

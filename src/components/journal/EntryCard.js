@@ -10,7 +10,7 @@ const EXCERPT_LENGTH = 240;
 /** An entry or a draft. With `onPress` the card opens it; `children` follow its tags. */
 export function EntryCard({ entry, heading, headingColor, onPress, children }) {
   const { colors } = useTheme();
-  const excerpt = entry.body.trim().slice(0, EXCERPT_LENGTH).replace(/\s+/g, ' ');
+  const excerpt = [...entry.body.trim()].slice(0, EXCERPT_LENGTH).join('').replace(/\s+/g, ' ');
   const label = [heading, entry.promptText, excerpt, ...entry.tags].filter(Boolean).join(', ');
   return (
     <Card style={styles.card} {...(onPress && { label, onPress })}>

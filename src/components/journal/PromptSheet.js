@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PROMPT_CATEGORIES } from '../../domain/journal';
 import { BottomSheet } from '../BottomSheet';
-import { Chip, ChipGroup } from '../Chip';
+import { Chip, ChipScroller } from '../Chip';
 import { ListRow, RowGroup } from '../ListRow';
 import { Text } from '../Text';
 
@@ -23,7 +23,7 @@ export function PromptSheet({
 
   return (
     <BottomSheet title={t('journal.prompt.choose')} onClose={onClose}>
-      <ChipGroup label={t('journal.prompt.category')}>
+      <ChipScroller label={t('journal.prompt.category')}>
         {PROMPT_CATEGORIES.map((name) => (
           <Chip
             key={name}
@@ -33,7 +33,7 @@ export function PromptSheet({
             onPress={() => setCategory(name)}
           />
         ))}
-      </ChipGroup>
+      </ChipScroller>
       {prompts.length === 0 && <Text>{t('journal.prompt.unavailable')}</Text>}
       <RowGroup>
         {prompts

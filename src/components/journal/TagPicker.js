@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { MAX_TAG_COUNT } from '../../domain/journal';
 import { useUsedTags } from '../../hooks/useJournal';
@@ -28,6 +29,12 @@ export function TagPicker({ tags, onChange }) {
     else selectTag(tag);
   }
 
+  function openNewTagSheet() {
+    // On Android the body stays focused after Back hides its keyboard, and would hide this picker.
+    Keyboard.dismiss();
+    setIsAdding(true);
+  }
+
   function addTag(tag) {
     setLeadingTags([tag, ...leadingTags]);
     selectTag(tag);
@@ -36,12 +43,7 @@ export function TagPicker({ tags, onChange }) {
   return (
     <Section title={t('journal.tags.title')}>
       <ChipScroller label={t('journal.tags.title')}>
-        <Chip
-          role="button"
-          icon="add"
-          label={t('journal.tags.new')}
-          onPress={() => setIsAdding(true)}
-        />
+        <Chip role="button" icon="add" label={t('journal.tags.new')} onPress={openNewTagSheet} />
         {knownTags.map((tag) => (
           <Chip
             key={tag}

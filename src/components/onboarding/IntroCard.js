@@ -6,11 +6,17 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { Artwork } from '../artwork/Artwork';
 import { Text } from '../Text';
 
+/** The part of the screen's height that the artwork takes. Large text and short screens need more room. */
+function getArtworkShare(screenHeight, isCompact) {
+  if (isCompact) return 0.2;
+  return screenHeight < 650 ? 0.38 : 0.55;
+}
+
 export function IntroCard({ name, theme, isCurrent }) {
   const { t } = useTranslation();
   const { isCompact } = useTheme();
   const { width, height } = useWindowDimensions();
-  const artworkHeight = Math.round(height * (isCompact || height < 650 ? 0.36 : 0.55));
+  const artworkHeight = Math.round(height * getArtworkShare(height, isCompact));
   return (
     <View aria-hidden={!isCurrent} style={{ width }}>
       <View style={[styles.artwork, { height: artworkHeight }]}>
@@ -22,11 +28,13 @@ export function IntroCard({ name, theme, isCurrent }) {
           waterHeight={artworkHeight * 0.27}
         />
       </View>
-      <ScrollView tabIndex={isCurrent ? 0 : -1} contentContainerStyle={styles.texts}>
+      <ScrollView contentContainerStyle={[styles.texts, isCompact && styles.compactTexts]}>
         <Text variant="title" align="center">
           {t(`onboarding.cards.${name}.title`)}
         </Text>
-        <Text align="center">{t(`onboarding.cards.${name}.message`)}</Text>
+        <Text align="center" maxScale={1.5} style={styles.message}>
+          {t(`onboarding.cards.${name}.message`)}
+        </Text>
       </ScrollView>
     </View>
   );
@@ -38,11 +46,12 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radius.large,
     borderBottomRightRadius: radius.large,
   },
+  compactTexts: { gap: spacing.xs, paddingTop: spacing.md },
+  message: { paddingHorizontal: spacing.sm },
   texts: {
-    flexGrow: 1,
-    justifyContent: 'center',
     gap: spacing.md,
-    paddingHorizontal: spacing.xxl,
-    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.xxl,
+    paddingBottom: spacing.md,
   },
 });

@@ -1,17 +1,14 @@
-import Slider from '@react-native-community/slider';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { usePlaybackControls, usePlaybackState } from '../../hooks/usePlayback';
 import { formatClock } from '../../i18n/format';
-import { TOUCH_TARGET } from '../../theme/metrics';
-import { useTheme } from '../../theme/ThemeProvider';
+import { Slider } from '../Slider';
 import { Text } from '../Text';
 
 export function Scrubber({ durationSec }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const positionSec = usePlaybackState((state) => Math.floor(state.positionSec));
   const { seekTo } = usePlaybackControls();
   // While the thumb is held, playback must not move it.
@@ -26,22 +23,17 @@ export function Scrubber({ durationSec }) {
   return (
     <View>
       <Slider
-        aria-label={t('player.position')}
-        aria-valuemin={0}
-        aria-valuemax={durationSec}
-        aria-valuenow={shownSec}
-        aria-valuetext={formatClock(shownSec)}
-        tapToSeek
+        label={t('player.position')}
+        valueText={formatClock(shownSec)}
+        adjustmentStep={15}
         step={1}
         maximumValue={durationSec}
         value={drag?.startSec ?? positionSec}
         onSlidingStart={() => setDrag({ startSec: positionSec, currentSec: positionSec })}
         onValueChange={(currentSec) => setDrag((current) => current && { ...current, currentSec })}
         onSlidingComplete={finishDrag}
-        minimumTrackTintColor={colors.onBrand}
-        maximumTrackTintColor={colors.onBrandTrack}
-        thumbTintColor={colors.onBrand}
-        style={styles.slider}
+        color="onBrand"
+        trackColor="onBrandTrack"
       />
       <View aria-hidden style={styles.times}>
         <Text variant="caption" color="onBrand">
@@ -54,7 +46,6 @@ export function Scrubber({ durationSec }) {
 }
 
 const styles = StyleSheet.create({
-  slider: { height: TOUCH_TARGET },
   times: {
     flexDirection: 'row',
     justifyContent: 'space-between',

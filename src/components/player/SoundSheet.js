@@ -1,14 +1,12 @@
-import Slider from '@react-native-community/slider';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { BACKGROUND_SOUNDS, useSoundSettings } from '../../hooks/usePlayback';
 import { useSettings } from '../../hooks/useSettings';
-import { TOUCH_TARGET } from '../../theme/metrics';
-import { useTheme } from '../../theme/ThemeProvider';
 import { BottomSheet } from '../BottomSheet';
 import { Chip, ChipGroup } from '../Chip';
 import { Section, SectionLabel } from '../Section';
+import { Slider } from '../Slider';
 import { Text } from '../Text';
 
 const SOUND_ICONS = {
@@ -20,27 +18,22 @@ const SOUND_ICONS = {
 };
 
 function VolumeSlider({ label, settingName }) {
-  const { colors } = useTheme();
   const volume = useSettings()[settingName];
   const { previewSound, saveSound } = useSoundSettings();
   return (
     <View>
       <SectionLabel>{label}</SectionLabel>
       <Slider
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={Math.round(volume * 100)}
-        tapToSeek
+        label={label}
+        valueText={`${Math.round(volume * 100)}%`}
+        adjustmentStep={10}
         step={5}
         maximumValue={100}
         value={volume * 100}
         onValueChange={(percent) => previewSound({ [settingName]: percent / 100 })}
         onSlidingComplete={(percent) => saveSound({ [settingName]: percent / 100 })}
-        minimumTrackTintColor={colors.accent}
-        maximumTrackTintColor={colors.outline}
-        thumbTintColor={colors.accent}
-        style={styles.slider}
+        color="accent"
+        trackColor="outline"
       />
     </View>
   );
@@ -72,7 +65,3 @@ export function SoundSheet({ onClose }) {
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  slider: { height: TOUCH_TARGET },
-});

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text as NativeText, View } from 'react-native';
 
+import { formatPassage } from '../../i18n/format';
 import { useTheme } from '../../theme/ThemeProvider';
 import { fontFamilies } from '../../theme/typography';
 import { ArtworkFill } from '../artwork/ArtworkFill';
 
 /** The card is designed at this width, and every length scales with `width`. */
 const DESIGN_WIDTH = 360;
-const LANDSCAPE_HEIGHT = 142;
+const LANDSCAPE_HEIGHT = 156;
 
 function getFontSize(text) {
   if (text.length <= 110) return 23;
@@ -45,7 +46,7 @@ export function ShareCard({ content, theme, width, ref }) {
       />
       <View style={[styles.texts, { gap: 12 * unit, padding: 28 * unit, paddingBottom: 0 }]}>
         {content.heading && renderLine(content.heading, fontFamilies.serifSemibold, 24)}
-        {renderLine(content.text, fontFamilies.serif, getFontSize(content.text))}
+        {renderLine(formatPassage(content.text), fontFamilies.serif, getFontSize(content.text))}
         {renderLine(content.caption, fontFamilies.sansSemibold, 13)}
       </View>
       <View style={[styles.signature, { height: LANDSCAPE_HEIGHT * unit, padding: 10 * unit }]}>

@@ -9,7 +9,7 @@ import { FavoriteButton } from '../FavoriteButton';
 import { ShareButton } from '../share/ShareButton';
 import { Text } from '../Text';
 
-const SKY_GAP = 62;
+const SKY_GAP = 70;
 const SHORE_HEIGHT = 14;
 const MIN_FOOTER_HEIGHT = 48;
 
@@ -25,7 +25,7 @@ export function VerseCard({ verse, label, theme }) {
       <ArtworkFill
         theme={theme}
         seed={verse.id}
-        scale={300}
+        scale={270}
         waterHeight={waterHeight}
         landscapeHeight={waterHeight + SKY_GAP}
         style={styles.artwork}

@@ -1,19 +1,30 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useVerseOfTheDay } from '../../hooks/useCatalog';
 import { useDayPart, useToday } from '../../hooks/useLifecycle';
 import { formatLocalDate } from '../../i18n/format';
-import { radius } from '../../theme/metrics';
+import { radius, spacing } from '../../theme/metrics';
+import { Card } from '../Card';
 import { CatalogPending } from '../CatalogPending';
 import { QueryContent } from '../QueryContent';
 import { SkeletonBlock, SkeletonGroup } from '../Skeleton';
 import { VerseCard } from './VerseCard';
 
-const skeleton = (
-  <SkeletonGroup>
-    <SkeletonBlock height={260} borderRadius={radius.large} />
-  </SkeletonGroup>
-);
+function VerseSkeleton() {
+  return (
+    <SkeletonGroup>
+      <Card style={styles.skeleton}>
+        <SkeletonBlock width="40%" />
+        <SkeletonBlock height={18} />
+        <SkeletonBlock height={18} />
+        <SkeletonBlock width="60%" height={18} />
+      </Card>
+    </SkeletonGroup>
+  );
+}
+
+const skeleton = <VerseSkeleton />;
 
 export function VerseOfTheDay() {
   const { t } = useTranslation();
@@ -47,3 +58,7 @@ export function VerseOfTheDay() {
     </QueryContent>
   );
 }
+
+const styles = StyleSheet.create({
+  skeleton: { height: 265, gap: spacing.lg, padding: spacing.xl, borderRadius: radius.large },
+});
