@@ -6,9 +6,9 @@ module.exports = {
     await openTab('Library');
     await press('Anxiety', 'radio');
     await press(TITLE);
+    await expectText(/^−\d:\d\d$/);
     await press('Favorite Cast Your Cares', 'checkbox');
     await press('Download Cast Your Cares');
-    await expectText('0:02');
     await callServices(({ playback }) => playback.seekTo(112));
     await capture('playing');
     for (const [label, name] of [
