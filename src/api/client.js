@@ -20,6 +20,22 @@ function createResponseError({ error, response }, description) {
 }
 
 /**
+ * Runs `task(signal)`. After `timeoutMs` it aborts the signal and rejects by itself, because on
+ * Android expo/fetch never settles a body read that is aborted or loses its connection.
+ */
+function runWithTimeout(timeoutMs, task) {
+  const controller = new AbortController();
+  let timer;
+  const timeout = new Promise((_resolve, reject) => {
+    timer = setTimeout(() => {
+      reject(new Error(`No complete response within ${timeoutMs} ms.`));
+      controller.abort();
+    }, timeoutMs);
+  });
+  return Promise.race([task(controller.signal), timeout]).finally(() => clearTimeout(timer));
+}
+
+/**
  * The server's HTTP API. Each call resolves to a validated body or rejects with an `AppError`,
  * whose code is the server's, `network_unavailable` or `unexpected_response`.
  */
@@ -30,21 +46,15 @@ export function createApiClient({ apiUrl, fetch }) {
   async function sendRequest(method, path, options) {
     const { token, query, body, schema, timeoutMs = DEFAULT_TIMEOUT_MS } = options;
     const description = `${method} ${path}`;
-    const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), timeoutMs);
+    const headers = token ? { Authorization: `Bearer ${token}` } : {};
     let result;
     try {
-      result = await client.request(method, path, {
-        params: { query },
-        body,
-        headers: token ? { Authorization: `Bearer ${token}` } : {},
-        signal: controller.signal,
-      });
+      result = await runWithTimeout(timeoutMs, (signal) =>
+        client.request(method, path, { params: { query }, body, headers, signal }),
+      );
     } catch (cause) {
       const code = cause.name === 'SyntaxError' ? 'unexpected_response' : 'network_unavailable';
       throw new AppError(code, `${description} failed: ${cause.message}`, { cause });
-    } finally {
-      clearTimeout(timer);
     }
 
     if (!result.response.ok) throw createResponseError(result, description);
