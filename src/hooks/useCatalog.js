@@ -1,13 +1,15 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useIsFetching, useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
 import { useToday } from './useLifecycle';
 import { useServices } from './useServices';
 
+/** `isSyncing` stays true until the screens have read the synced catalog from the database. */
 export function useCatalogSync() {
   const { catalogSync } = useServices();
-  const isSyncing = useStore(catalogSync.store, (state) => state.isSyncing);
-  return { isSyncing, requestSync: catalogSync.requestSync };
+  const isDownloading = useStore(catalogSync.store, (state) => state.isSyncing);
+  const isReading = useIsFetching({ queryKey: ['catalog'] }) > 0;
+  return { isSyncing: isDownloading || isReading, requestSync: catalogSync.requestSync };
 }
 
 export function useVerseOfTheDay() {

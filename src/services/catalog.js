@@ -3,12 +3,19 @@ import { getDevotional, listDevotionalsBefore } from '../db/devotionals';
 import { getDownload } from '../db/downloads';
 import { getMeditation, listMeditations } from '../db/meditations';
 import { listPrompts } from '../db/prompts';
-import { getLatestVerse } from '../db/verses';
+import { getLatestVerse, listVersesFrom } from '../db/verses';
 
 /** Reads the cached catalog. No read waits for the network. */
 export function createCatalog({ database }) {
   return {
-    getVerseOfTheDay: (today) => getLatestVerse(database, today),
+    /** Falls back to the latest earlier verse, then to the next one, as when the clock is behind. */
+    async getVerseOfTheDay(today) {
+      const latestVerse = await getLatestVerse(database, today);
+      if (latestVerse) return latestVerse;
+      const [nextVerse = null] = await listVersesFrom(database, today, 1);
+      return nextVerse;
+    },
+
     getDevotional: (localDate) => getDevotional(database, localDate),
     listDevotionalsBefore: (localDate, limit) => listDevotionalsBefore(database, localDate, limit),
     listMeditations: () => listMeditations(database),
