@@ -10,14 +10,25 @@ export function createSessionRecorder({ sessionLogs, runInBackground }, { planne
   const log = sessionLogs.createLog(fields);
   let playedSec = 0;
   let savedSec = 0;
+  let hasFailedWrite = false;
 
   const isCompleted = (seconds) => isSessionCompleted(seconds, plannedSec);
 
+  async function writeProgress(progress) {
+    try {
+      await sessionLogs.saveProgress(log, progress);
+      hasFailedWrite = false;
+    } catch (error) {
+      hasFailedWrite = true;
+      throw error;
+    }
+  }
+
   function save() {
-    if (playedSec === savedSec) return;
+    if (playedSec === savedSec && !hasFailedWrite) return;
     savedSec = playedSec;
     const progress = { playedSec, completed: isCompleted(playedSec) };
-    runInBackground(`save ${log.kind} log`, () => sessionLogs.saveProgress(log, progress));
+    runInBackground(`save ${log.kind} log`, () => writeProgress(progress));
   }
 
   return {
