@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import anxiousPrayers from '../content/anxiousPrayers.json';
 import { useGuidedPractice } from './useGuidedPractice';
+import { useIsInBackground } from './useLifecycle';
 import { useServices } from './useServices';
 import { useSessionClock } from './useSessionClock';
 
@@ -10,9 +11,13 @@ export const ANXIOUS_STEPS = ['pause', 'breathe', 'pray', 'ground'];
 /** Time above this on one step is a screen that was left open. */
 const MAX_STEP_SEC = 300;
 
-/** Writes the visit's one log at once, and again whenever `stage` changes or the screen closes. */
+/**
+ * Writes the visit's one log at once, and again when `stage` changes, the screen closes or the app
+ * enters the background. Time in the background is not counted.
+ */
 function useVisitLog(stage, hasReachedQuestion) {
   const { sessionLogs, runInBackground } = useServices();
+  const isInBackground = useIsInBackground();
   const [saveVisit] = useState(() => {
     const log = sessionLogs.createLog({ kind: 'anxious' });
     let playedSec = 0;
@@ -24,10 +29,11 @@ function useVisitLog(stage, hasReachedQuestion) {
   });
 
   useEffect(() => {
+    if (isInBackground) return undefined;
     const stageStartMs = performance.now();
     saveVisit(0, hasReachedQuestion);
     return () => saveVisit((performance.now() - stageStartMs) / 1000, hasReachedQuestion);
-  }, [hasReachedQuestion, saveVisit, stage]);
+  }, [hasReachedQuestion, isInBackground, saveVisit, stage]);
 }
 
 /** `stage` is one of `ANXIOUS_STEPS`, then `question`, then `steadier` or `notYet`. */
@@ -39,7 +45,7 @@ export function useAnxiousVisit() {
   }));
   const { stage, hasReachedQuestion, prayerIndex } = state;
   const update = (changes) => setState((current) => ({ ...current, ...changes }));
-  useGuidedPractice();
+  useGuidedPractice({ isRunning: ANXIOUS_STEPS.includes(stage) });
   useVisitLog(stage, hasReachedQuestion);
 
   function advanceStep() {

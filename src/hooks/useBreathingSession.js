@@ -20,7 +20,7 @@ export function useBreathingSession({ pattern, minutes, onFinish }) {
       plannedSec: totalSec,
     }),
   );
-  useGuidedPractice();
+  useGuidedPractice({ isRunning: !isPaused });
 
   useEffect(() => {
     recorder.setPlayedSec(elapsedSec);

@@ -14,3 +14,7 @@ export function useDayPart() {
 export function useIsOnline() {
   return useStore(useServices().lifecycle.store, (state) => state.isOnline);
 }
+
+export function useIsInBackground() {
+  return useStore(useServices().lifecycle.store, (state) => state.isInBackground);
+}

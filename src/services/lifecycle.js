@@ -15,7 +15,7 @@ function readClock() {
  * `active`, `inactive` or `background`.
  */
 export function createLifecycle({ device, events, runInBackground }) {
-  const store = createStore(() => ({ ...readClock(), isOnline: true }));
+  const store = createStore(() => ({ ...readClock(), isOnline: true, isInBackground: false }));
   let clockTimer;
 
   function updateClock() {
@@ -39,6 +39,7 @@ export function createLifecycle({ device, events, runInBackground }) {
   }
 
   function handleAppState(appState) {
+    store.setState({ isInBackground: appState === 'background' });
     if (appState === 'active') {
       updateClock();
       readNetworkState();
