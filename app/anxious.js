@@ -12,6 +12,7 @@ import { MessageState } from '../src/components/MessageState';
 import { NavigationHeader } from '../src/components/NavigationHeader';
 import { Screen } from '../src/components/Screen';
 import { ScreenIntro } from '../src/components/ScreenIntro';
+import { useAnnouncement } from '../src/hooks/useAnnouncement';
 import { ANXIOUS_STEPS, useAnxiousVisit } from '../src/hooks/useAnxiousVisit';
 
 export default function AnxiousScreen() {
@@ -21,6 +22,8 @@ export default function AnxiousScreen() {
   const isStep = ANXIOUS_STEPS.includes(stage);
   const stepNumber = isStep ? ANXIOUS_STEPS.indexOf(stage) + 1 : ANXIOUS_STEPS.length;
   const texts = { title: t(`anxious.${stage}.title`), message: t(`anxious.${stage}.message`) };
+  // The steps replace each other within one screen, which a screen reader does not notice.
+  useAnnouncement(texts.title);
 
   const header = (
     <NavigationHeader

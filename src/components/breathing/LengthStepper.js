@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { MAX_MINUTES, MIN_MINUTES, planSession } from '../../domain/breathing';
 import { formatClock } from '../../i18n/format';
@@ -11,6 +11,12 @@ import { Text } from '../Text';
 export function LengthStepper({ pattern, minutes, onChange }) {
   const { t } = useTranslation();
   const { cycleCount, totalSec } = planSession(pattern, minutes);
+
+  function changeMinutes(count) {
+    onChange(count);
+    AccessibilityInfo.announceForAccessibility(t('common.minutes', { count }));
+  }
+
   return (
     <Card style={styles.card}>
       <IconButton
@@ -18,9 +24,9 @@ export function LengthStepper({ pattern, minutes, onChange }) {
         variant="tinted"
         label={t('breathing.shorter')}
         disabled={minutes <= MIN_MINUTES}
-        onPress={() => onChange(minutes - 1)}
+        onPress={() => changeMinutes(minutes - 1)}
       />
-      <View accessible aria-live="polite" style={styles.texts}>
+      <View accessible style={styles.texts}>
         <Text variant="figure" align="center">
           {t('common.minutes', { count: minutes })}
         </Text>
@@ -33,7 +39,7 @@ export function LengthStepper({ pattern, minutes, onChange }) {
         variant="tinted"
         label={t('breathing.longer')}
         disabled={minutes >= MAX_MINUTES}
-        onPress={() => onChange(minutes + 1)}
+        onPress={() => changeMinutes(minutes + 1)}
       />
     </Card>
   );

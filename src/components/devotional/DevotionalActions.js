@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCompleteDevotional, useIsDevotionalCompleted } from '../../hooks/useDevotionals';
 import { BUTTON_HEIGHT, spacing } from '../../theme/metrics';
 import { Button } from '../Button';
@@ -13,6 +14,7 @@ export function DevotionalActions({ devotional }) {
   const { t } = useTranslation();
   const isCompleted = useIsDevotionalCompleted(devotional);
   const complete = useCompleteDevotional(devotional);
+  useAnnouncement(isCompleted && t('devotional.completed'));
   const params = devotional.promptId ? { promptId: devotional.promptId } : {};
 
   return (
@@ -25,7 +27,7 @@ export function DevotionalActions({ devotional }) {
         style={styles.action}
       />
       {isCompleted ? (
-        <View aria-live="polite" style={[styles.action, styles.completed]}>
+        <View style={[styles.action, styles.completed]}>
           <Icon name="checkmark-circle" size={24} />
           <Text variant="bodyStrong" color="accent">
             {t('devotional.completed')}
