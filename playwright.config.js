@@ -32,6 +32,7 @@ module.exports = defineConfig({
   projects: [
     { name: 'e2e', testIgnore: 'screenshots.spec.js' },
     { name: 'screenshots', testMatch: 'screenshots.spec.js' },
+    { name: 'benchmarks', testDir: 'benchmarks/app', timeout: 900_000 },
   ],
   webServer: [
     {

@@ -36,10 +36,13 @@ const SESSIONS = [
   { kind: 'anxious', durationSec: 140 },
 ];
 
-/** Adds sample entries, one every other day, and sample logs, `logsPerDay` a day, up to now. */
+/**
+ * Adds sample entries, one every other day, and sample logs, `logsPerDay` a day, up to now.
+ * `bodies` replaces the entries' texts.
+ */
 export async function addDemoData(
   services,
-  { entryCount = 9, logCount = 24, logsPerDay = 2 } = {},
+  { entryCount = 9, logCount = 24, logsPerDay = 2, bodies } = {},
 ) {
   const { database, device, events } = services;
   const now = new Date();
@@ -48,6 +51,7 @@ export async function addDemoData(
     const createdAt = subMinutes(subDays(now, index * 2), 20 + (index % 5) * 17).toISOString();
     return {
       ...ENTRIES[index % ENTRIES.length],
+      ...(bodies && { body: bodies[index % bodies.length] }),
       id: device.createId(),
       promptId: null,
       createdAt,

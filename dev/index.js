@@ -1,11 +1,13 @@
 import '@expo/metro-runtime';
 
+import { router } from 'expo-router';
 import { Platform } from 'react-native';
 
 import { registerApp } from '../src/registerApp';
 import { createServices } from '../src/services/createServices';
 import { addDemoData } from './demoData';
 import { DevPanel } from './panel/DevPanel';
+import { devRoutes } from './routes';
 import { addServerSimulation } from './serverSimulation';
 import { getServerUrls } from './serverUrls';
 
@@ -22,6 +24,10 @@ const device = addServerSimulation(
   options.serverMode,
 );
 const services = createServices(device);
-globalThis.stillbrookDev = { services, addDemoData: (counts) => addDemoData(services, counts) };
+globalThis.stillbrookDev = {
+  services,
+  router,
+  addDemoData: (counts) => addDemoData(services, counts),
+};
 
-registerApp(services, options.hidesPanel ? null : <DevPanel />);
+registerApp(services, { routes: devRoutes, overlay: options.hidesPanel ? null : <DevPanel /> });

@@ -2,9 +2,10 @@ import { ExpoRoot } from 'expo-router';
 
 import { AppProviders } from './components/AppProviders';
 
-const routes = require.context('../app', true, /\.js$/);
+export const appRoutes = require.context('../app', true, /\.js$/);
 
-export function Root({ services, overlay }) {
+/** `overlay` is rendered above every screen. */
+export function Root({ services, routes = appRoutes, overlay }) {
   return (
     <AppProviders services={services}>
       <ExpoRoot context={routes} />
