@@ -50,7 +50,7 @@ const promptSchema = object({
   text: requiredText,
 });
 
-export const breathingPatternSchema = object({
+const breathingPatternSchema = object({
   id: requiredText,
   name: requiredText,
   inhale: phaseSeconds,
