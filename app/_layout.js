@@ -3,6 +3,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { FailureScreen } from '../src/components/FailureScreen';
 import { useNotificationHandling } from '../src/hooks/useNotificationHandling';
+import { useSessionLogFailureToast } from '../src/hooks/useProgress';
 import { useSettings } from '../src/hooks/useSettings';
 import { useTheme } from '../src/theme/ThemeProvider';
 
@@ -25,6 +26,7 @@ export default function RootLayout() {
   const { onboarded } = useSettings();
   const isMotionReduced = useReducedMotion();
   useNotificationHandling();
+  useSessionLogFailureToast();
 
   return (
     <Stack

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { createFixtureCatalog } from './catalogFixture';
+import { createJsonResponse, waitForAbort } from './fakes/responses';
 
 export const SERVER_MODES = {
   server: 'Real server',
@@ -10,19 +11,6 @@ export const SERVER_MODES = {
   offline: 'Offline',
 };
 
-function createJsonResponse(body, status) {
-  return new Response(JSON.stringify(body), {
-    status,
-    headers: { 'Content-Type': 'application/json' },
-  });
-}
-
-function waitForAbort(signal) {
-  return new Promise((_resolve, reject) => {
-    signal.addEventListener('abort', () => reject(new Error('The request was aborted.')));
-  });
-}
-
 /** Wraps the device's `fetch` and `network`, so that the dev panel can choose one of `SERVER_MODES`. */
 export function addServerSimulation(device, initialMode = 'server') {
   const modeStore = createStore(() => ({ mode: initialMode }));
@@ -31,12 +19,12 @@ export function addServerSimulation(device, initialMode = 'server') {
   async function simulateFetch(request) {
     const { mode } = modeStore.getState();
     if (mode === 'offline') throw new TypeError('Network request failed');
-    if (mode === 'timeout') return waitForAbort(request.signal);
+    if (mode === 'timeout') return waitForAbort(request);
     if (mode === 'error') {
       return createJsonResponse({ code: 'internal_server_error', message: 'Simulated.' }, 500);
     }
     if (mode === 'fixture' && new URL(request.url).pathname === '/catalog') {
-      return createJsonResponse(createFixtureCatalog(), 200);
+      return createJsonResponse(createFixtureCatalog());
     }
     return device.fetch(request);
   }

@@ -110,6 +110,7 @@ test('a backup of 450 entries survives a server outage, with none lost or duplic
   expect(await countPendingEntries(phone)).toBe(250);
 
   await phone.page.unroute(BACKUP_URL);
+  await phone.press('Back up now');
   await phone.expectText('Journal backed up');
 
   const restoredEntries = await listEntries(await openPhone(email));

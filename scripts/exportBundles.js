@@ -1,8 +1,8 @@
 const { execFileSync } = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
+const { ROOT_DIRECTORY } = require('./rootDirectory');
 
-const ROOT_DIRECTORY = path.resolve(__dirname, '..');
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build', 'bundles');
 
 /** Hermes's compiler is not shipped for Linux on Arm. */

@@ -5,7 +5,8 @@ const path = require('node:path');
 const { parseArgs } = require('node:util');
 const { default: generateTypes, astToString, COMMENT_HEADER } = require('openapi-typescript');
 const prettier = require('prettier');
-const { ROOT_DIRECTORY, requireServerPackages, runPythonModule } = require('./serverEnvironment');
+const { requireServerPackages, runPythonModule } = require('./serverEnvironment');
+const { ROOT_DIRECTORY } = require('./rootDirectory');
 
 async function generateFiles() {
   const document = runPythonModule(['flask', '--app', 'stillbrook', 'openapi'], {

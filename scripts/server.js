@@ -1,5 +1,6 @@
 // Usage: node scripts/server.js lint | format | test [pytest arguments]
-const { ROOT_DIRECTORY, requireServerPackages, runPythonModule } = require('./serverEnvironment');
+const { requireServerPackages, runPythonModule } = require('./serverEnvironment');
+const { ROOT_DIRECTORY } = require('./rootDirectory');
 
 const COMMANDS = {
   lint() {

@@ -1,8 +1,8 @@
 // Runs Python from the server's virtual environment.
 const { spawnSync } = require('node:child_process');
 const path = require('node:path');
+const { ROOT_DIRECTORY } = require('./rootDirectory');
 
-const ROOT_DIRECTORY = path.resolve(__dirname, '..');
 const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
 const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv', 'bin', 'python');
 const DEFAULT_DATABASE_URL = 'postgresql://stillbrook:stillbrook@127.0.0.1:5432/stillbrook_dev';
@@ -50,7 +50,6 @@ function runPythonModule(args, options = {}) {
 
 module.exports = {
   PYTHON_PATH,
-  ROOT_DIRECTORY,
   SERVER_DIRECTORY,
   getServerEnvironment,
   requireServerPackages,

@@ -27,7 +27,7 @@ export default function BreathingSessionScreen() {
     <ThemeProvider scheme="dark">
       {query.data ? (
         <SessionFlow
-          key={`${params.pattern}-${params.minutes}`}
+          key={`${params.pattern}-${params.minutes}-${params.openedAt}`}
           params={params}
           patterns={query.data}
         />

@@ -5,8 +5,8 @@ import { toLocalDate } from '../../src/domain/localDate';
 import { createEmitter } from './emitter';
 
 function createLogId() {
-  const randomDigit = () => Math.floor(Math.random() * 16).toString(16);
-  return 'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, randomDigit);
+  const getRandomDigit = () => Math.floor(Math.random() * 16).toString(16);
+  return 'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, getRandomDigit);
 }
 
 /** A watch with an outbox. The functions after `subscribe` are for the dev panel and tests. */

@@ -3,12 +3,12 @@ const path = require('node:path');
 const { concurrently } = require('concurrently');
 const {
   PYTHON_PATH,
-  ROOT_DIRECTORY,
   SERVER_DIRECTORY,
   getServerEnvironment,
   requireServerPackages,
   runPythonModule,
 } = require('../../scripts/serverEnvironment');
+const { ROOT_DIRECTORY } = require('../../scripts/rootDirectory');
 
 const DEV_ENTRY_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev', 'server');
 

@@ -15,6 +15,7 @@ module.exports = {
       ['Sound', 'sound'],
       ['Sleep timer', 'sleep-timer'],
       ['Text', 'text'],
+      ['Share meditation', 'share'],
     ]) {
       await press(label);
       await capture(name);
@@ -25,6 +26,36 @@ module.exports = {
     await capture('library');
     await press('End session');
     await capture('closing');
+  },
+
+  async 'sleep-timer'({ launch, press, expectText, callServices, capture }) {
+    await launch({ url: '/meditation/into-your-hand' });
+    await press('Sleep timer');
+    await press('10 minutes', 'radio');
+    await expectText(/^−0:[1-5]\d$/);
+    await callServices(({ playback }) => playback.seekTo(59));
+    await expectText(/^Sound fades in/);
+    await capture('closing');
+    await press('Skip rating');
+    await capture('mini-player');
+  },
+
+  async 'stalled-stream'({ launch, expectText, capture, page }) {
+    // A stalled element sends no further time updates.
+    await page.addInitScript(() => {
+      const stopUpdates = ({ target }) => target.currentTime > 2 && (target.ontimeupdate = null);
+      const { play } = HTMLMediaElement.prototype;
+      HTMLMediaElement.prototype.play = function playUntilStall() {
+        this.addEventListener('timeupdate', stopUpdates);
+        return play.call(this);
+      };
+    });
+    await launch({ url: '/meditation/come-to-me' });
+    await expectText(/^−2:5\d$/);
+    await page.waitForTimeout(2500);
+    await page.clock.fastForward(16_000);
+    await expectText(/has stalled/);
+    await capture('player');
   },
 
   async library({ launch, openTab, press, getControl, expectText, setServerMode, capture }) {

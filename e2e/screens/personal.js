@@ -84,6 +84,24 @@ module.exports = {
     await type('Your reflection', 'A very long paste. '.repeat(300));
     await press('Save');
     await capture('too-long');
+    await press('Discard draft');
+    await capture('discard');
+  },
+
+  async 'editor-draft'({ launch, addDemoData, openTab, press, type, expectText, capture, page }) {
+    await launch();
+    await addDemoData();
+    await openTab('Journal');
+    await press(/^Today/);
+    await type('Your reflection', 'Mostly at work, and in the hour before the children wake.');
+    await press('Back');
+    await press(/^Draft/);
+    await capture('restored');
+    await press('Undo changes');
+    await capture('undo');
+    await page.goto('/journal/unknown');
+    await expectText('This entry isn’t here');
+    await capture('missing');
   },
 
   async progress({ launch, addDemoData, openTab, press, capture }) {
@@ -105,5 +123,11 @@ module.exports = {
     await captureList('Favorites', 'favorites');
     await captureList('Session history', 'history');
     await captureList('Past devotionals', 'past-devotionals');
+    await openTab('Library');
+    await press('Favorite An Open Hand', 'checkbox');
+    await openTab('Progress');
+    await press('Favorites');
+    await press('Meditations', 'radio');
+    await capture('favorite-meditations');
   },
 };

@@ -27,6 +27,42 @@ module.exports = {
     await capture('reminders-refused');
   },
 
+  async 'account-refusals'({ launch, addDemoData, press, type, expectText, capture, page }) {
+    const email = createEmail();
+    const refuseRequests = (method, path, status, json) =>
+      page.route(`**${path}*`, async (route) => {
+        if (route.request().method() !== method) return route.fallback();
+        await route.fulfill({ status, json, headers: { 'Access-Control-Allow-Origin': '*' } });
+      });
+    await launch({ url: '/account' });
+    await type('Email address', email);
+    await press('Send code');
+    const code = await readEmailedCode(email);
+    for (const [status, errorCode, text] of [
+      [401, 'expired_code', /has expired/],
+      [429, 'rate_limited', /Too many tries/],
+    ]) {
+      await refuseRequests('POST', '/auth/verify', status, { code: errorCode });
+      await type('Six-digit code', '');
+      await type('Six-digit code', code);
+      await expectText(text);
+      await capture(errorCode.replace('_', '-'));
+    }
+    await page.unrouteAll();
+    await press('Sign in');
+    await expectText('Journal backed up');
+
+    const fields = { 'entries.0.body': 'Invalid.' };
+    await refuseRequests('PUT', '/backup/journal', 422, { code: 'validation_failed', fields });
+    await addDemoData({ entryCount: 1 });
+    await expectText('1 entry isn’t backed up');
+    await capture('rejected-entry');
+    await refuseRequests('GET', '/backup/journal', 401, { code: 'unauthorized' });
+    await press('Back up now');
+    await expectText(/been signed out/);
+    await capture('expired-session');
+  },
+
   async account({ launch, addDemoData, press, type, expectText, setServerMode, capture }) {
     const email = createEmail();
     const otherEmail = createEmail();

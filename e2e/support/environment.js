@@ -1,7 +1,8 @@
 const fs = require('node:fs');
 const path = require('node:path');
 
-const { getServerEnvironment, ROOT_DIRECTORY } = require('../../scripts/serverEnvironment');
+const { getServerEnvironment } = require('../../scripts/serverEnvironment');
+const { ROOT_DIRECTORY } = require('../../scripts/rootDirectory');
 
 /** A run uses four ports from this one, and a database and a directory named after it. */
 const FIRST_PORT = Number(process.env.E2E_PORT ?? 8100);

@@ -3,8 +3,8 @@ const { isUtf8 } = require('node:buffer');
 const fs = require('node:fs');
 const path = require('node:path');
 const { fillPassageTexts } = require('./scriptureFile');
+const { ROOT_DIRECTORY } = require('../rootDirectory');
 
-const REPOSITORY_ROOT = path.resolve(__dirname, '../..');
 const CONTENT_DIRECTORIES = [
   'catalog',
   'catalog/devotionals',
@@ -28,7 +28,7 @@ function findFileType(filePath) {
 }
 
 /** Returns the path of every file under `rootDirectory` that contains passage text. */
-function listScriptureFiles(rootDirectory = REPOSITORY_ROOT) {
+function listScriptureFiles(rootDirectory = ROOT_DIRECTORY) {
   return CONTENT_DIRECTORIES.map((directory) => path.join(rootDirectory, directory))
     .filter((directory) => fs.existsSync(directory))
     .flatMap((directory) => fs.readdirSync(directory).map((name) => path.join(directory, name)))

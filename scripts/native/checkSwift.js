@@ -3,7 +3,7 @@ const fs = require('node:fs');
 const path = require('node:path');
 const swift = require('@ast-grep/lang-swift');
 const { parse, registerDynamicLanguage } = require('@ast-grep/napi');
-const { REPOSITORY_ROOT } = require('./runCommand');
+const { ROOT_DIRECTORY } = require('../rootDirectory');
 
 registerDynamicLanguage({ swift });
 
@@ -23,12 +23,12 @@ function findSwiftSyntaxErrors(source) {
 function checkSwiftSyntax() {
   const filePaths = ['targets', 'modules'].flatMap((directory) =>
     fs
-      .readdirSync(path.join(REPOSITORY_ROOT, directory), { recursive: true })
+      .readdirSync(path.join(ROOT_DIRECTORY, directory), { recursive: true })
       .filter((fileName) => fileName.endsWith('.swift'))
       .map((fileName) => path.join(directory, fileName)),
   );
   const errorLocations = filePaths.flatMap((filePath) => {
-    const source = fs.readFileSync(path.join(REPOSITORY_ROOT, filePath), 'utf8');
+    const source = fs.readFileSync(path.join(ROOT_DIRECTORY, filePath), 'utf8');
     return findSwiftSyntaxErrors(source).map((line) => `${filePath}:${line}`);
   });
   assert.ok(errorLocations.length === 0, `Swift syntax errors at ${errorLocations.join(', ')}`);

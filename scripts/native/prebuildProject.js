@@ -1,6 +1,7 @@
 const fs = require('node:fs');
 const path = require('node:path');
-const { REPOSITORY_ROOT, runCommand } = require('./runCommand');
+const { runCommand } = require('./runCommand');
+const { ROOT_DIRECTORY } = require('../rootDirectory');
 
 const PREBUILD_INPUTS = [
   'app.config.js',
@@ -16,12 +17,12 @@ const PREBUILD_INPUTS = [
 /** Generates ios/ and android/ in `projectDirectory` from a copy, leaving the repository as is. */
 function prebuildProject(projectDirectory) {
   for (const input of PREBUILD_INPUTS) {
-    fs.cpSync(path.join(REPOSITORY_ROOT, input), path.join(projectDirectory, input), {
+    fs.cpSync(path.join(ROOT_DIRECTORY, input), path.join(projectDirectory, input), {
       recursive: true,
     });
   }
   fs.symlinkSync(
-    path.join(REPOSITORY_ROOT, 'node_modules'),
+    path.join(ROOT_DIRECTORY, 'node_modules'),
     path.join(projectDirectory, 'node_modules'),
     'junction',
   );

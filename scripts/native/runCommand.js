@@ -1,10 +1,8 @@
 const { execFileSync } = require('node:child_process');
-const path = require('node:path');
-
-const REPOSITORY_ROOT = path.resolve(__dirname, '../..');
+const { ROOT_DIRECTORY } = require('../rootDirectory');
 
 /** Returns the command's standard output. Throws with both output streams if it fails. */
-function runCommand(command, args, workingDirectory = REPOSITORY_ROOT) {
+function runCommand(command, args, workingDirectory = ROOT_DIRECTORY) {
   try {
     return execFileSync(command, args, {
       cwd: workingDirectory,
@@ -17,4 +15,4 @@ function runCommand(command, args, workingDirectory = REPOSITORY_ROOT) {
   }
 }
 
-module.exports = { REPOSITORY_ROOT, runCommand };
+module.exports = { runCommand };

@@ -7,7 +7,7 @@ const START = { x: 0, y: 0 };
 const END = { x: 1, y: 1 };
 
 /** Fills its parent with the gradient token `gradient`. */
-export function GradientFill({ gradient = 'brandGradient', borderRadius }) {
+export function GradientFill({ gradient = 'brandGradient', borderRadius, ...props }) {
   const { colors } = useTheme();
   return (
     <LinearGradient
@@ -15,6 +15,7 @@ export function GradientFill({ gradient = 'brandGradient', borderRadius }) {
       start={START}
       end={END}
       style={[StyleSheet.absoluteFill, { borderRadius }]}
+      {...props}
     />
   );
 }

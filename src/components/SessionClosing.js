@@ -7,7 +7,7 @@ import { MessageState } from './MessageState';
 import { MoodRating } from './MoodRating';
 import { Screen } from './Screen';
 
-/** Follows a timed session, whose log is already stored. It makes no sound and no vibration. */
+/** Follows a timed session, and adds the mood to its log. It makes no sound and no vibration. */
 export function SessionClosing({ theme, result, onDone, children }) {
   const { t } = useTranslation();
   const { mood, saveMood } = useMoodRating(result.logId);

@@ -67,6 +67,8 @@ export function createDatabase(openConnection, migrations = allMigrations) {
     if (!isMigrated) {
       // Overwrites deleted text in the file.
       await connection.execAsync('PRAGMA secure_delete = ON');
+      // Up to 16 MB, so that the search index stays in memory from one keystroke to the next.
+      await connection.execAsync('PRAGMA cache_size = -16000');
       await applyMigrations(connection, migrations);
       isMigrated = true;
     }

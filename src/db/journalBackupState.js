@@ -25,7 +25,7 @@ export function clearRejections(executor) {
   );
 }
 
-export function countUnsavedEntries(executor) {
+export function countDirtyEntries(executor) {
   return executor.getFirst(
     `SELECT count(*) FILTER (WHERE isRejected = 0) AS pendingCount,
        count(*) FILTER (WHERE isRejected = 1) AS rejectedCount

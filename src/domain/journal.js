@@ -5,7 +5,7 @@ import { countCharacters, foldForSearch, isBlank, sanitizeText } from './text';
 
 export const MAX_BODY_LENGTH = 5000;
 export const MAX_TAG_COUNT = 10;
-export const MAX_TAG_LENGTH = 30;
+const MAX_TAG_LENGTH = 30;
 export const RETENTION_DAYS = 30;
 export const PROMPT_CATEGORIES = ['scripture', 'gratitude', 'growth', 'journey'];
 

@@ -14,8 +14,6 @@ export function useCloseScreen() {
 
 /** Closes every pushed screen, then opens `route`. */
 export function openFromRoot(route) {
-  if (router.canDismiss()) router.dismissAll();
-  // `canDismiss` is false for the one screen that a link opened on a cold start.
-  else if (router.canGoBack()) router.back();
+  router.dismissTo('/');
   router.navigate(route);
 }

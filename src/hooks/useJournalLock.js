@@ -9,9 +9,11 @@ import { useSettings } from './useSettings';
 export function useJournalLock() {
   const { journalLock } = useServices();
   const { journalLockOn } = useSettings();
-  const isUnlocked = useStore(journalLock.store, (state) => state.isUnlocked);
+  const { isUnlocked, isAppInactive } = useStore(journalLock.store);
   return {
     isLocked: journalLockOn && !isUnlocked,
+    // The iOS app switcher shows an inactive app before it enters the background.
+    isCovered: journalLockOn && isAppInactive,
     unlock: useAction(journalLock.requestAccess).run,
     setLockEnabled: useAction(journalLock.setEnabled).run,
   };

@@ -1,8 +1,11 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
+import { describeError } from '../i18n/describeError';
 import { useToday } from './useLifecycle';
 import { usePagedQuery } from './usePagedQuery';
 import { useServices } from './useServices';
+import { showToast } from './useToast';
 
 export function useStreak() {
   const { progress } = useServices();
@@ -42,4 +45,16 @@ export function useMoodRating(logId) {
     mutationFn: (mood) => sessionLogs.saveMood(logId, mood),
   });
   return { mood: isError ? null : (variables ?? null), saveMood: mutate };
+}
+
+/** A running session writes its log in the background, so no screen would show a failure. */
+export function useSessionLogFailureToast() {
+  const { events } = useServices();
+  useEffect(
+    () =>
+      events.subscribe(['sessionLogFailed'], () =>
+        showToast(describeError({ code: 'session_not_saved' }), { isError: true }),
+      ),
+    [events],
+  );
 }

@@ -34,8 +34,12 @@ export function useReminderActions() {
 export function useFinishOnboarding() {
   const { reminders, settings } = useServices();
   return useAction(async (changesBySlot) => {
-    await reminders.updateReminders(changesBySlot);
-    await settings.updateSettings({ onboarded: true });
+    try {
+      await reminders.updateReminders(changesBySlot);
+    } finally {
+      // A scheduling failure is shown, but must not keep the user out of the app.
+      await settings.updateSettings({ onboarded: true });
+    }
   });
 }
 

@@ -42,10 +42,10 @@ export function formatClock(seconds) {
   return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
 }
 
-export function formatDuration(seconds) {
-  return seconds < 60
-    ? i18n.t('common.secondsShort', { count: Math.round(seconds) })
-    : i18n.t('common.minutesShort', { count: Math.round(seconds / 60) });
+/** Formats seconds as "3 minutes", or with `isShort` as "3 min". */
+export function formatDuration(seconds, { isShort = false } = {}) {
+  const [unit, count] = seconds < 60 ? ['seconds', seconds] : ['minutes', seconds / 60];
+  return i18n.t(`common.${unit}${isShort ? 'Short' : ''}`, { count: Math.round(count) });
 }
 
 export function formatMegabytes(bytes) {

@@ -2,7 +2,7 @@ import { deleteAllRecords } from '../db/deleteAllRecords';
 
 export function createDataDeletion(context) {
   const { account, database, device, downloads, events, playback, reminders } = context;
-  const { watchSync, widgetSync } = context;
+  const { journalLock, watchSync, widgetSync } = context;
 
   return {
     /**
@@ -10,6 +10,8 @@ export function createDataDeletion(context) {
      * that a failure there leaves everything in place for another attempt.
      */
     async deleteAllData({ includesBackup }) {
+      // Deleting the settings turns the lock off, and a sign-in would then restore the journal.
+      await journalLock.requireAccess();
       if (includesBackup) await account.deleteAccount();
       else await account.signOut();
 

@@ -12,9 +12,8 @@ const MOOD_WINDOW_DAYS = 30;
 export function createProgress({ database }) {
   async function getStreak(today) {
     const recentDates = await listPracticeDates(database, getStreakEndRange(today));
-    const lengths = await Promise.all(
-      recentDates.map((date) => countConsecutiveDays(database, date)),
-    );
+    const endDates = recentDates.filter((date) => !recentDates.includes(addLocalDays(date, 1)));
+    const lengths = await Promise.all(endDates.map((date) => countConsecutiveDays(database, date)));
     return Math.max(0, ...lengths);
   }
 

@@ -5,12 +5,15 @@ import {
   updateMood,
   upsertSessionLog,
 } from '../db/sessionLogs';
+import { AppError } from '../domain/AppError';
 import { createSessionLog } from '../domain/sessionLog';
 
 /** Reading time above this is a screen that was left open. */
 const MAX_READING_SEC = 600;
 
 export function createSessionLogs({ database, device, events }) {
+  let lastFailedLogId = null;
+
   async function publishAfter(write) {
     await write;
     events.publish('sessionLogs');
@@ -21,14 +24,29 @@ export function createSessionLogs({ database, device, events }) {
     return createSessionLog({ id: device.createId(), startedAt: new Date(), ...fields });
   }
 
+  /** Publishes `sessionLogFailed` for the first failed write of each log. */
+  async function saveProgress(log, { playedSec, completed }) {
+    const durationSec = Math.round(playedSec);
+    try {
+      await publishAfter(upsertSessionLog(database, { ...log, durationSec, completed }));
+    } catch (error) {
+      if (log.id !== lastFailedLogId) events.publish('sessionLogFailed');
+      lastFailedLogId = log.id;
+      throw error;
+    }
+  }
+
+  async function saveMood(logId, moodAfter) {
+    const { changes } = await updateMood(database, logId, moodAfter);
+    if (changes === 0) throw new AppError('session_not_saved', `Log ${logId} is not stored.`);
+    events.publish('sessionLogs');
+  }
+
   return {
     createLog,
 
     /** Call it at each checkpoint of a session: a killed app then still leaves one log. */
-    saveProgress: (log, { playedSec, completed }) =>
-      publishAfter(
-        upsertSessionLog(database, { ...log, durationSec: Math.round(playedSec), completed }),
-      ),
+    saveProgress,
 
     completeDevotional: (devotional, readingSec) =>
       publishAfter(
@@ -40,7 +58,7 @@ export function createSessionLogs({ database, device, events }) {
       ),
 
     hasDevotionalLog: (devotionalId) => hasDevotionalLog(database, devotionalId),
-    saveMood: (logId, moodAfter) => publishAfter(updateMood(database, logId, moodAfter)),
+    saveMood,
     listLogs: (page) => listSessionLogs(database, page),
   };
 }

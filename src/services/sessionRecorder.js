@@ -7,7 +7,7 @@ const CHECKPOINT_INTERVAL_SEC = 10;
  * still leaves the log. A session that played nothing has none.
  */
 export function createSessionRecorder({ sessionLogs, runInBackground }, { plannedSec, ...fields }) {
-  const log = sessionLogs.createLog(fields);
+  let log = null;
   let playedSec = 0;
   let savedSec = 0;
   let hasFailedWrite = false;
@@ -34,8 +34,14 @@ export function createSessionRecorder({ sessionLogs, runInBackground }, { planne
   return {
     save,
     getPlayedSec: () => playedSec,
-    getResult: () => ({ logId: log.id, playedSec, completed: isCompleted(playedSec) }),
+    getResult: () => ({ logId: log?.id, playedSec, completed: isCompleted(playedSec) }),
     setPlayedSec(seconds) {
+      if (seconds === 0) return;
+      // A session that was opened but could not play belongs to the day on which it does.
+      log ??= sessionLogs.createLog({
+        ...fields,
+        startedAt: new Date(Date.now() - seconds * 1000),
+      });
       playedSec = seconds;
       const isCheckpoint =
         savedSec === 0 ||

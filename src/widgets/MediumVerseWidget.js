@@ -14,13 +14,13 @@ const HORIZONTAL_PADDING = 14;
 const VERTICAL_PADDING = 10;
 const REFERENCE_HEIGHT = 22;
 
-function formatReference({ reference, dateLabel, isFallback }) {
+function formatDatedReference({ reference, dateLabel, isFallback }) {
   return isFallback ? i18n.t('widgets.datedReference', { reference, date: dateLabel }) : reference;
 }
 
 export function MediumVerseWidget({ verse, scheme, width, height }) {
   const text = verse?.text ?? i18n.t('widgets.emptyMedium');
-  const reference = verse && formatReference(verse);
+  const reference = verse && formatDatedReference(verse);
   const fontScale = PixelRatio.getFontScale();
   const { fontSize, lineHeight, maxLines } = fitVerseText(text, {
     width: width - 2 * HORIZONTAL_PADDING,

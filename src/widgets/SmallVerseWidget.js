@@ -12,7 +12,7 @@ const LANDSCAPE_SIZE = 200;
 const TEXT_HEIGHT_FRACTION = 0.62;
 
 function getHeading(verse) {
-  if (!verse) return i18n.t('widgets.appName');
+  if (!verse) return i18n.t('appName');
   return verse.isFallback ? verse.dateLabel : i18n.t('widgets.today');
 }
 

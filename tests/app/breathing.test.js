@@ -205,3 +205,12 @@ describe('ending', () => {
     expect(screen.getByRole('button', { name: '1 day streak' })).toBeOnTheScreen();
   });
 });
+
+test('a log that cannot be written is reported to the user', async () => {
+  const { services } = await launchApp({ url: '/breathe/session' });
+  await services.database.exec('PRAGMA query_only = ON');
+
+  await waitForTime(2000);
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t be saved/);
+});

@@ -148,7 +148,7 @@ describe('drafts', () => {
     expect(getBodyText()).toBe(body);
   });
 
-  test('Undo changes returns a restored draft to the saved text', async () => {
+  test('Undo changes, once confirmed, returns a restored draft to the saved text', async () => {
     await launchWithEntries('Saved');
     await pressControl(/, Saved/);
     await typeText(BODY_FIELD, 'Unsaved');
@@ -156,6 +156,7 @@ describe('drafts', () => {
     await pressControl(/, Saved/);
     expect(getBodyText()).toBe('Unsaved');
     await pressControl('Undo changes');
+    await pressControl('Discard changes');
     expect(getBodyText()).toBe('Saved');
   });
 });
@@ -245,3 +246,15 @@ test.each(['/journal', '/journal/entry', '/journal/new', '/journal/deleted'])(
     expect(countPrivateTexts()).toBeGreaterThan(0);
   },
 );
+
+test('with the lock on, the journal is covered while the app switcher shows it', async () => {
+  const { phone } = await launchApp({
+    url: '/journal',
+    settings: { onboarded: true, journalLockOn: true },
+  });
+  expect(screen.queryByTestId('journal-cover')).not.toBeOnTheScreen();
+
+  await runInApp(() => phone.appState.setState('inactive'));
+
+  expect(screen.getByTestId('journal-cover')).toBeOnTheScreen();
+});

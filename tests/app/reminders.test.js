@@ -170,6 +170,15 @@ describe("onboarding's reminder step", () => {
     return launched;
   }
 
+  test('leads to Today even when scheduling fails', async () => {
+    const { app, phone } = await openReminderStep();
+    phone.notifications.replaceScheduled = () => Promise.reject(new Error('Scheduling failed.'));
+
+    await pressControl('Turn on reminders');
+
+    expect(app.getPathname()).toBe('/');
+  });
+
   test('schedules the chosen reminders after one prompt, and leads to Today', async () => {
     const { app, phone } = await openReminderStep();
     await pressControl('Evening reminder', 'switch');

@@ -1,6 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
-import { CATALOG_FAULTS, waitForAbort } from '../support/catalogFaults';
+import { waitForAbort } from '../../dev/fakes/responses';
+import { CATALOG_FAULTS } from '../support/catalogFaults';
 import { DEFAULT_TODAY, setLocalTime } from '../support/clock';
 import { createPhone, startServices } from '../support/phone';
 import { storeLogs } from '../support/practiceLogs';

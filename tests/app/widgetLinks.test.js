@@ -1,8 +1,11 @@
+// The test library must load first, because it mocks a module that the router imports.
 import { screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
 import { Linking } from 'react-native';
 
+import { redirectSystemPath } from '../../app/+native-intent';
 import { WIDGET_LINKS } from '../../src/domain/widgetVerses';
-import { launchApp, pressControl } from '../support/renderApp';
+import { launchApp, pressControl, runInApp, waitForTime } from '../support/renderApp';
 
 /** Launches as a phone does. The router's `url` option is its web route, which drops a link's host. */
 function launchFromLink(link) {
@@ -51,4 +54,30 @@ describe('from a cold start', () => {
       expect(screen.getByText('Breath 1 of 3 · 0:57 left')).toBeOnTheScreen();
     },
   );
+});
+
+describe('while the linked screen is still open', () => {
+  /** The router's test library mocks the link listener, so this takes the listener's two steps. */
+  function openLink(link) {
+    const path = redirectSystemPath({ path: link, initial: false });
+    return runInApp(() => router.navigate(path.replace('stillbrook:/', '')));
+  }
+
+  test('Breathe starts a new session after a finished one', async () => {
+    await launchFromLink(WIDGET_LINKS.breathe);
+    await waitForTime(57_000);
+
+    await openLink(WIDGET_LINKS.breathe);
+
+    expect(screen.getByText('Breath 1 of 3 · 0:57 left')).toBeOnTheScreen();
+  });
+
+  test('Anxious returns to the first step', async () => {
+    await launchFromLink(WIDGET_LINKS.anxious);
+    await pressControl('Skip');
+
+    await openLink(WIDGET_LINKS.anxious);
+
+    expect(screen.getByText('Stop for a moment')).toBeOnTheScreen();
+  });
 });

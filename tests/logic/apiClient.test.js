@@ -1,7 +1,8 @@
+import { createJsonResponse, waitForAbort } from '../../dev/fakes/responses';
 import { createApiClient } from '../../src/api/client';
-import { CATALOG_FAULTS, waitForAbort } from '../support/catalogFaults';
+import { CATALOG_FAULTS } from '../support/catalogFaults';
 import { advanceTime } from '../support/clock';
-import { API_URL, createFakeServer, createJsonResponse } from '../support/fakeServer';
+import { API_URL, createFakeServer } from '../support/fakeServer';
 
 let server;
 let api;
@@ -53,9 +54,9 @@ test('a request is aborted at 10 s and not before', async () => {
 });
 
 test('the timeout rejects a response whose body stalls and ignores the abort', async () => {
-  const stalledRead = () => new Promise(jest.fn());
+  const readWithoutSettling = () => new Promise(jest.fn());
   server.handlers['GET /catalog'] = () =>
-    Object.assign(createJsonResponse({}), { text: stalledRead, json: stalledRead });
+    Object.assign(createJsonResponse({}), { text: readWithoutSettling, json: readWithoutSettling });
   const onRejected = jest.fn();
 
   api.getCatalog().catch(onRejected);

@@ -1,8 +1,8 @@
 import { addDemoData } from '../../dev/demoData';
+import { createJsonResponse } from '../../dev/fakes/responses';
 import { AppError } from '../../src/domain/AppError';
 import { advanceTime } from '../support/clock';
 import { createErrorResponse } from '../support/fakeBackupServer';
-import { createJsonResponse } from '../support/fakeServer';
 import {
   addEntry,
   editEntry,

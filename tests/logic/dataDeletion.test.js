@@ -1,17 +1,19 @@
+import { createJsonResponse } from '../../dev/fakes/responses';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings';
 import { advanceTime } from '../support/clock';
-import { createJsonResponse } from '../support/fakeServer';
-import { listDeletedPaths, saveJournalEntry, signInToAccount } from '../support/personalData';
+import { createFakeBackupServer } from '../support/fakeBackupServer';
+import { listDeletedPaths } from '../support/fakeServer';
+import { addEntry, signIn } from '../support/journal';
 import { createPhone, startServices } from '../support/phone';
 
 /** Returns a signed-in phone that has a row in every table, files and notifications. */
 async function createUsedPhone() {
-  const phone = createPhone();
+  const phone = createPhone({ server: createFakeBackupServer() });
   const services = await startServices(phone);
   const { meditations, devotionals, verses } = phone.server.catalog;
-  await signInToAccount(services);
+  await signIn(services);
   await services.settings.updateSettings({ onboarded: true, hapticsOn: false });
-  await saveJournalEntry(services, 'A private thought');
+  await addEntry(services, 'A private thought');
   const { draft } = await services.journalDrafts.openNewEntry();
   await services.journalDrafts.saveDraft({ ...draft, body: 'A draft' }, null);
   await services.sessionLogs.completeDevotional(devotionals[0], 60);

@@ -69,6 +69,13 @@ describe('while locked', () => {
     await expect(services.backup.giveConsent(EMAIL)).rejects.toMatchObject(lockedError);
   });
 
+  test('Delete all data, which would turn the lock off, is refused', async () => {
+    const deletion = services.dataDeletion.deleteAllData({ includesBackup: false });
+
+    await expect(deletion).rejects.toMatchObject(lockedError);
+    expect(await services.settings.getSettings()).toMatchObject({ journalLockOn: true });
+  });
+
   test('concurrent requests share one prompt', async () => {
     authentication.authenticate = jest.fn(() => new Promise(() => {}));
     journalLock.requestAccess();

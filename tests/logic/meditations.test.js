@@ -39,7 +39,7 @@ describe('filterMeditations', () => {
 describe('suggestions', () => {
   const WEEK = [10, 11, 12, 13, 14, 15, 16].map((day) => `2027-01-${day}`);
   const ONLINE = { isOnline: true, downloadedIds: new Set(), dayPart: 'afternoon', minutes: 3 };
-  const goOffline = (...ids) => ({ isOnline: false, downloadedIds: new Set(ids) });
+  const createOfflineState = (...ids) => ({ isOnline: false, downloadedIds: new Set(ids) });
 
   /** Returns the distinct ids that `pick` suggests over a week. */
   function listSuggestedIds(pick, changes) {
@@ -54,10 +54,10 @@ describe('suggestions', () => {
       { dayPart: 'morning' },
       ['cares', 'come', 'dawn'],
     ],
-    ['prefers a download of any length offline', goOffline('still'), ['still']],
-    ['prefers the closest download offline', goOffline('still', 'come'), ['come']],
-    ['uses a sleep download offline if it is the only one', goOffline('peace'), ['peace']],
-    ['still has a suggestion offline with no downloads', goOffline(), ['cares', 'come']],
+    ['prefers a download of any length offline', createOfflineState('still'), ['still']],
+    ['prefers the closest download offline', createOfflineState('still', 'come'), ['come']],
+    ['uses a sleep download offline if it is the only one', createOfflineState('peace'), ['peace']],
+    ['still has a suggestion offline with no downloads', createOfflineState(), ['cares', 'come']],
   ])('quick start %s', (_name, changes, expectedIds) => {
     expect(listSuggestedIds(pickQuickStart, changes)).toEqual(expectedIds);
   });
@@ -65,7 +65,7 @@ describe('suggestions', () => {
   test.each([
     ['has the preferred length', { minutes: 10 }, ['peace']],
     ['has the closest length when none matches', { minutes: 1 }, ['keeper']],
-    ['prefers a sleep download offline', goOffline('peace', 'come'), ['peace']],
+    ['prefers a sleep download offline', createOfflineState('peace', 'come'), ['peace']],
   ])('wind-down %s', (_name, changes, expectedIds) => {
     expect(listSuggestedIds(pickWindDown, changes)).toEqual(expectedIds);
   });

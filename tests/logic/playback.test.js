@@ -250,3 +250,18 @@ describe('failures', () => {
     expect(phone.reportedErrors).toMatchObject([{ description: 'play meditation' }]);
   });
 });
+
+test('a meditation that was paused yesterday starts again, with a log of today', async () => {
+  const { playback, meditation, listLogs } = await startPlayback();
+  await advanceSeconds(20);
+  playback.pause();
+  await advanceSeconds(24 * 3600);
+
+  await playback.startMeditation(meditation.id);
+  await advanceSeconds(20);
+
+  expect(await listLogs()).toMatchObject([
+    { localDate: '2027-01-11' },
+    { localDate: '2027-01-10' },
+  ]);
+});

@@ -72,3 +72,19 @@ test('a failed save is retried by the final save', async () => {
 
   expect(await listLogs()).toMatchObject([{ durationSec: 4, completed: true }]);
 });
+
+test('a session is dated by its first played second, not by its opening', async () => {
+  setLocalTime('2027-01-09T21:00');
+  const recorder = createRecorder(60);
+
+  setLocalTime('2027-01-10T07:00');
+  await playSeconds(recorder, 1);
+
+  expect(await listLogs()).toMatchObject([{ localDate: '2027-01-10' }]);
+});
+
+test('a mood for a log that was never stored is refused', async () => {
+  await expect(services.sessionLogs.saveMood('missing', 4)).rejects.toMatchObject({
+    code: 'session_not_saved',
+  });
+});

@@ -1,11 +1,4 @@
-import { createJsonResponse } from './fakeServer';
-
-/** A handler that never responds, and rejects when the request is aborted. */
-export function waitForAbort({ signal }) {
-  return new Promise((_resolve, reject) => {
-    signal.addEventListener('abort', () => reject(new Error('The request was aborted.')));
-  });
-}
+import { createJsonResponse, waitForAbort } from '../../dev/fakes/responses';
 
 function createHtmlResponse(status) {
   return new Response('<!doctype html><title>Sign in to Wi-Fi</title>', {

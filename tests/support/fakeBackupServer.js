@@ -1,4 +1,5 @@
-import { createFakeServer, createJsonResponse } from './fakeServer';
+import { createJsonResponse } from '../../dev/fakes/responses';
+import { createFakeServer } from './fakeServer';
 
 export const SIGN_IN_CODE = '123456';
 

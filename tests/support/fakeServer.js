@@ -1,14 +1,8 @@
 import { createFixtureCatalog } from '../../dev/catalogFixture';
+import { createJsonResponse } from '../../dev/fakes/responses';
 import { DEFAULT_TODAY } from './clock';
 
 export const API_URL = 'http://stillbrook.test';
-
-export function createJsonResponse(body, status = 200, headers = {}) {
-  return new Response(JSON.stringify(body), {
-    status,
-    headers: { 'Content-Type': 'application/json', ...headers },
-  });
-}
 
 /**
  * Answers the app's requests in memory. `handlers` maps a key such as `GET /catalog` to a function
@@ -52,4 +46,11 @@ export function createFakeServer() {
     },
   };
   return server;
+}
+
+/** Returns the paths of the DELETE requests that `server` has received. */
+export function listDeletedPaths(server) {
+  return server.requests
+    .filter(({ method }) => method === 'DELETE')
+    .map(({ url }) => new URL(url).pathname);
 }

@@ -6,11 +6,8 @@ const os = require('node:os');
 const path = require('node:path');
 const { setTimeout: sleep } = require('node:timers/promises');
 
-const {
-  ROOT_DIRECTORY,
-  SERVER_DIRECTORY,
-  getServerEnvironment,
-} = require('../../scripts/serverEnvironment');
+const { SERVER_DIRECTORY, getServerEnvironment } = require('../../scripts/serverEnvironment');
+const { ROOT_DIRECTORY } = require('../../scripts/rootDirectory');
 
 const LAUNCHER_PATH = path.join(ROOT_DIRECTORY, 'dev', 'launcher', 'backend.js');
 const TIMEOUT_MS = 120_000;

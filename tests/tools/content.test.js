@@ -4,8 +4,8 @@ const { addDays, eachDayOfInterval, format, parseISO } = require('date-fns');
 const YAML = require('yaml');
 
 const { getPassageText, listVerseKeys } = require('../../scripts/catalog/bible');
+const { ROOT_DIRECTORY } = require('../../scripts/rootDirectory');
 
-const REPOSITORY_ROOT = path.join(__dirname, '../..');
 const MAX_OPENING_PHRASE_COUNT = 3;
 const EASTER_DATES = ['2027-03-28', '2028-04-16'];
 const DAYS_FROM_EASTER = { 'Palm Sunday': -7, 'Good Friday': -2, Easter: 0, Pentecost: 49 };
@@ -16,13 +16,13 @@ const LEAP_YEAR_DATES = eachDayOfInterval({
 
 /** Parses a YAML or JSON file. Every scalar is a string, as it is for the server. */
 function readContentFile(relativePath) {
-  const source = fs.readFileSync(path.join(REPOSITORY_ROOT, relativePath), 'utf8');
+  const source = fs.readFileSync(path.join(ROOT_DIRECTORY, relativePath), 'utf8');
   return YAML.parse(source, { schema: 'failsafe' });
 }
 
 function readContentDirectory(relativePath) {
   return fs
-    .readdirSync(path.join(REPOSITORY_ROOT, relativePath))
+    .readdirSync(path.join(ROOT_DIRECTORY, relativePath))
     .filter((name) => name.endsWith('.yaml'))
     .flatMap((name) => readContentFile(path.join(relativePath, name)));
 }

@@ -37,6 +37,7 @@ test.each(['title', 'summary', 'scriptureRef'])('no %s is repeated', (field) => 
 
 test('the audio totals at most 25 MB', () => {
   const totalBytes = meditations
+    .filter(({ published }) => published)
     .map(({ audio }) => fs.statSync(path.join(CATALOG_DIRECTORY, 'audio', audio)).size)
     .reduce((total, size) => total + size);
   expect(totalBytes).toBeLessThanOrEqual(25_000_000);

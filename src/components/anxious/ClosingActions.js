@@ -7,7 +7,7 @@ import { Button } from '../Button';
 /** The choices at the closing question, and after each answer to it. */
 export function ClosingActions({ visit }) {
   const { t } = useTranslation();
-  const backToToday = (variant) => (
+  const renderTodayButton = (variant) => (
     <Button label={t('common.backToToday')} variant={variant} onPress={() => openFromRoot('/')} />
   );
 
@@ -27,7 +27,7 @@ export function ClosingActions({ visit }) {
   if (visit.stage === 'steadier') {
     return (
       <>
-        {backToToday('primary')}
+        {renderTodayButton('primary')}
         <Button
           label={t('anxious.steadier.write')}
           icon="create-outline"
@@ -47,7 +47,7 @@ export function ClosingActions({ visit }) {
         variant="secondary"
         onPress={() => router.navigate('/help')}
       />
-      {backToToday('text')}
+      {renderTodayButton('text')}
     </>
   );
 }

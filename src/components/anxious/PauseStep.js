@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -14,17 +15,23 @@ export function PauseStep({ onFinish }) {
   const { height } = useWindowDimensions();
   const { elapsedSec } = useTimedStep(PAUSE_SEC, onFinish);
   const size = Math.round(Math.min(260, height * 0.32));
+  // The artwork follows the first frame, so that it does not delay the words.
+  const showsArtwork = useDeferredValue(true, false);
   return (
     <View style={styles.step}>
-      <ProgressRing
-        size={size}
-        strokeWidth={5}
-        color="accent"
-        trackColor="skeleton"
-        progress={elapsedSec / PAUSE_SEC}
-      >
-        <Thumbnail theme="anxiety" seed="pause" size={size - 30} borderRadius={radius.full} />
-      </ProgressRing>
+      <View style={{ height: size }}>
+        {showsArtwork && (
+          <ProgressRing
+            size={size}
+            strokeWidth={5}
+            color="accent"
+            trackColor="skeleton"
+            progress={elapsedSec / PAUSE_SEC}
+          >
+            <Thumbnail theme="anxiety" seed="pause" size={size - 30} borderRadius={radius.full} />
+          </ProgressRing>
+        )}
+      </View>
       <Text variant="prayer" align="center">
         {t('anxious.pause.line')}
       </Text>

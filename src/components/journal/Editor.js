@@ -17,6 +17,7 @@ import { Text } from '../Text';
 import { BodyField } from './BodyField';
 import { PromptCard } from './PromptCard';
 import { TagPicker } from './TagPicker';
+import { UnsavedChangesBanner } from './UnsavedChangesBanner';
 
 export function Editor({ content }) {
   const { t } = useTranslation();
@@ -59,13 +60,7 @@ export function Editor({ content }) {
   return (
     <Screen avoidsKeyboard header={header} footer={footer}>
       {!isTyping && isRestored && entry && !hasSameContent(draft, entry) && (
-        <Banner
-          tone="info"
-          icon="create-outline"
-          message={t('journal.editor.restored')}
-          actionLabel={t('journal.editor.revert')}
-          onAction={revertToEntry}
-        />
+        <UnsavedChangesBanner onRevert={revertToEntry} />
       )}
       {!isTyping && (
         <PromptCard

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useJournalLock, useUnlockOnFocus } from '../../hooks/useJournalLock';
 import { Button } from '../Button';
+import { GradientFill } from '../GradientFill';
 import { MessageState } from '../MessageState';
 import { NavigationHeader } from '../NavigationHeader';
 import { Screen } from '../Screen';
@@ -9,9 +10,16 @@ import { Screen } from '../Screen';
 /** Wraps every screen that shows journal text. While locked, `children` are not mounted. */
 export function JournalLockGate({ isTab = false, children }) {
   const { t } = useTranslation();
-  const { isLocked, unlock } = useJournalLock();
+  const { isLocked, isCovered, unlock } = useJournalLock();
   useUnlockOnFocus();
-  if (!isLocked) return children;
+  if (!isLocked) {
+    return (
+      <>
+        {children}
+        {isCovered && <GradientFill gradient="backgroundGradient" testID="journal-cover" />}
+      </>
+    );
+  }
   return (
     <Screen isTab={isTab} header={!isTab && <NavigationHeader />}>
       <MessageState

@@ -7,7 +7,7 @@ import { Artwork } from '../artwork/Artwork';
 import { Text } from '../Text';
 
 /** The part of the screen's height that the artwork takes. Large text and short screens need more room. */
-function getArtworkShare(screenHeight, isCompact) {
+function getArtworkHeightRatio(screenHeight, isCompact) {
   if (isCompact) return 0.2;
   return screenHeight < 650 ? 0.38 : 0.55;
 }
@@ -16,7 +16,7 @@ export function IntroCard({ name, theme, isCurrent }) {
   const { t } = useTranslation();
   const { isCompact } = useTheme();
   const { width, height } = useWindowDimensions();
-  const artworkHeight = Math.round(height * getArtworkShare(height, isCompact));
+  const artworkHeight = Math.round(height * getArtworkHeightRatio(height, isCompact));
   return (
     <View aria-hidden={!isCurrent} style={{ width }}>
       <View style={[styles.artwork, { height: artworkHeight }]}>

@@ -19,7 +19,7 @@ export function SessionLogCard({ log }) {
   const { t } = useTranslation();
   const details = [
     formatTime(new Date(log.startedAt)),
-    formatDuration(log.durationSec),
+    formatDuration(log.durationSec, { isShort: true }),
     !log.completed && t('progress.history.endedEarly'),
     log.moodAfter && t(`mood.names.${log.moodAfter}`),
   ];

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccount, useDeleteAllData } from '../../hooks/useAccount';
 import { ConfirmSheet } from '../ConfirmSheet';
-import { SwitchRow } from '../ListRow';
+import { BackupChoice } from './BackupChoice';
 
 export function DeleteAllDataSheet({ onClose }) {
   const { t } = useTranslation();
@@ -21,12 +21,9 @@ export function DeleteAllDataSheet({ onClose }) {
       onClose={onClose}
     >
       {account && (
-        <SwitchRow
-          label={t('settings.deleteAll.backup')}
-          description={t(`settings.deleteAll.${includesBackup ? 'backupDeleted' : 'backupKept'}`, {
-            email: account.email,
-          })}
-          isOn={includesBackup}
+        <BackupChoice
+          account={account}
+          includesBackup={includesBackup}
           onChange={setIncludesBackup}
         />
       )}

@@ -1,5 +1,4 @@
 export default `
-  -- "searchText" precedes "body", so that a search does not read the body's overflow pages.
   -- The last four columns hold the backup state, which domain/backupMerge.js describes.
   CREATE TABLE journal_entries (
     id TEXT PRIMARY KEY,
@@ -16,7 +15,9 @@ export default `
     isRejected INTEGER NOT NULL DEFAULT 0,
     uploadedVersion TEXT
   );
-  CREATE INDEX journal_entries_by_creation ON journal_entries (createdAt, id) WHERE deleted = 0;
+  -- With "searchText" in the index, a search reads only the rows that match.
+  CREATE INDEX journal_entries_by_creation ON journal_entries (createdAt, id, searchText)
+    WHERE deleted = 0;
   CREATE INDEX journal_entries_by_tags ON journal_entries (tags) WHERE deleted = 0;
   CREATE INDEX journal_entries_restorable ON journal_entries (updatedAt, id)
     WHERE deleted = 1 AND body <> '';

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { clearRejections, countUnsavedEntries } from '../../db/journalBackupState';
+import { clearRejections, countDirtyEntries } from '../../db/journalBackupState';
 import { getMetadata, setMetadata } from '../../db/metadata';
 import { createCoalescedTask } from '../coalescedTask';
 import { combineCleanups } from '../eventBus';
@@ -65,7 +65,7 @@ export function createBackup(context) {
 
     async getSummary(accountId) {
       return {
-        ...(await countUnsavedEntries(database)),
+        ...(await countDirtyEntries(database)),
         finishedAt: await getMetadata(database, FINISHED_AT_KEY),
         needsConsent: await isConsentNeeded(database, accountId),
       };

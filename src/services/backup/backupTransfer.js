@@ -74,7 +74,7 @@ export function createBackupTransfer({ api, database, device, events }, { accoun
     await putEntries(transaction, confirmed);
   }
 
-  async function setAsideRejected(transaction, rejectedEntries) {
+  async function markUnchangedEntriesRejected(transaction, rejectedEntries) {
     const current = [...(await getEntriesById(transaction, rejectedEntries)).values()];
     const ids = current.filter(isUnchangedSinceUpload).map(({ id }) => id);
     await markEntriesRejected(transaction, ids);
@@ -97,7 +97,9 @@ export function createBackupTransfer({ api, database, device, events }, { accoun
     const knownEntries = batch.filter(({ revision }) => revision !== null);
     if (rejectedEntries.length > 0) {
       device.reportError('back up journal entries', error);
-      await runTransaction((transaction) => setAsideRejected(transaction, rejectedEntries));
+      await runTransaction((transaction) =>
+        markUnchangedEntriesRejected(transaction, rejectedEntries),
+      );
     } else if (error.code === 'entry_limit_reached' && knownEntries.length > 0) {
       await uploadBatch(knownEntries);
     } else {

@@ -85,15 +85,15 @@ export function createDownloads({ api, database, device, events, runInBackground
 
   /** Marks interrupted downloads as failed, and deletes files that belong to no finished one. */
   async function recoverDownloads() {
-    const wholePaths = new Set();
+    const completePaths = new Set();
     for (const { meditation, localPath, state, bytes } of await listDownloads(database)) {
-      if (state === 'done' && audioFiles.getSize(localPath) === bytes) wholePaths.add(localPath);
+      if (state === 'done' && audioFiles.getSize(localPath) === bytes) completePaths.add(localPath);
       else if (state !== 'failed' && !controllersById.has(meditation.id)) {
         await saveState(meditation, 'failed', 'download_failed');
       }
     }
     for (const path of audioFiles.listPaths()) {
-      if (!wholePaths.has(path)) audioFiles.remove(path);
+      if (!completePaths.has(path)) audioFiles.remove(path);
     }
   }
 

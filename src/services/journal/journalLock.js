@@ -5,7 +5,7 @@ import { i18n } from '../../i18n';
 
 /** With `journalLockOn`, journal text needs authentication again after each time in the background. */
 export function createJournalLock({ device, events, settings }) {
-  const store = createStore(() => ({ isUnlocked: false }));
+  const store = createStore(() => ({ isUnlocked: false, isAppInactive: false }));
   let pendingPrompt = null;
 
   /**
@@ -49,6 +49,10 @@ export function createJournalLock({ device, events, settings }) {
       if (await authenticate()) await settings.updateSettings({ journalLockOn });
     },
 
-    start: () => events.subscribe(['background'], () => store.setState({ isUnlocked: false })),
+    start: () =>
+      events.subscribe(['active', 'inactive', 'background'], (appState) => {
+        store.setState({ isAppInactive: appState === 'inactive' });
+        if (appState === 'background') store.setState({ isUnlocked: false });
+      }),
   };
 }

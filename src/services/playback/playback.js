@@ -19,9 +19,10 @@ const IDLE_STATE = {
 
 /** Holds the app's one meditation session, which outlives the player screen. */
 export function createPlayback(context) {
-  const { catalog, device, events, runInBackground } = context;
+  const { catalog, device, events, lifecycle, runInBackground } = context;
   const store = createStore(() => IDLE_STATE);
   let session = null;
+  let sessionDate = null;
 
   const hasEnded = () => store.getState().phase === 'ended';
 
@@ -48,6 +49,7 @@ export function createPlayback(context) {
   /** The audio session stays active, so that another app's music does not resume in between. */
   function replaceSession(meditation) {
     session?.release();
+    sessionDate = lifecycle.store.getState().today;
     store.setState({ ...IDLE_STATE, meditation });
     session = createMeditationSession(context, { meditation, store, onSilent: silenceSession });
   }
@@ -66,12 +68,15 @@ export function createPlayback(context) {
       else session?.pause();
     },
 
-    /** Continues the meditation's unfinished session, or ends any other and starts a new one. */
+    /** Continues the meditation's unfinished session of today, or ends any other and starts a new one. */
     async startMeditation(meditationId) {
       const meditation = await catalog.getMeditation(meditationId);
       if (!meditation) return;
-      const isCurrent = store.getState().meditation?.id === meditationId;
-      if (!isCurrent || hasEnded()) replaceSession(meditation);
+      const { meditation: current, phase } = store.getState();
+      const isFromEarlierDay =
+        phase !== 'playing' && sessionDate !== lifecycle.store.getState().today;
+      if (current?.id !== meditationId || hasEnded() || isFromEarlierDay)
+        replaceSession(meditation);
       await session.play();
     },
 
