@@ -54,45 +54,6 @@ export async function listSessionLogs(executor, { after, limit }) {
   return rows.map((row) => ({ ...row, completed: Boolean(row.completed) }));
 }
 
-// A practice day is a local date with at least one completed log.
-
-export async function listPracticeDates(executor, { firstDate, lastDate }) {
-  const rows = await executor.getAll(
-    `SELECT DISTINCT localDate FROM session_logs
-     WHERE localDate BETWEEN ? AND ? AND completed = 1 ORDER BY localDate`,
-    [firstDate, lastDate],
-  );
-  return rows.map((row) => row.localDate);
-}
-
-/** Counts the consecutive practice days that end on the practice day `lastDate`. */
-export async function countConsecutiveDays(executor, lastDate) {
-  const row = await executor.getFirst(
-    `WITH RECURSIVE streak (day) AS (
-       SELECT ?
-       UNION ALL
-       SELECT date(day, '-1 day') FROM streak WHERE EXISTS (
-         SELECT 1 FROM session_logs WHERE localDate = date(day, '-1 day') AND completed = 1
-       )
-     )
-     SELECT count(*) AS dayCount FROM streak`,
-    [lastDate],
-  );
-  return row.dayCount;
-}
-
-export async function countLongestStreak(executor) {
-  // Within a streak, the day number minus the row number is constant.
-  const row = await executor.getFirst(
-    `SELECT count(*) AS dayCount FROM (
-       SELECT julianday(localDate) - row_number() OVER (ORDER BY localDate) AS streakKey
-       FROM (SELECT DISTINCT localDate FROM session_logs WHERE completed = 1)
-     )
-     GROUP BY streakKey ORDER BY dayCount DESC LIMIT 1`,
-  );
-  return row?.dayCount ?? 0;
-}
-
 /** `averageMood` is null when no log in the range is rated. */
 export function summarizeSessionLogs(executor, { firstDate, lastDate }) {
   return executor.getFirst(

@@ -1,9 +1,5 @@
-import {
-  countConsecutiveDays,
-  countLongestStreak,
-  listPracticeDates,
-  summarizeSessionLogs,
-} from '../db/sessionLogs';
+import { countConsecutiveDays, countLongestStreak, listPracticeDates } from '../db/practiceDays';
+import { summarizeSessionLogs } from '../db/sessionLogs';
 import { addLocalDays, parseLocalDate } from '../domain/localDate';
 import { getStreakEndRange } from '../domain/streak';
 

@@ -13,10 +13,20 @@ export default `
     moodAfter INTEGER CHECK (moodAfter BETWEEN 1 AND 5),
     source TEXT NOT NULL CHECK (source IN ('phone', 'watch'))
   );
-  CREATE INDEX session_logs_by_date ON session_logs (localDate, completed);
+  CREATE INDEX session_logs_by_date ON session_logs (localDate);
   CREATE INDEX session_logs_by_start ON session_logs (startedAt, id);
   CREATE UNIQUE INDEX session_logs_one_per_devotional ON session_logs (refId)
     WHERE kind = 'devotional';
+
+  -- The local dates that have a completed log, so that a streak reads one small row a day.
+  -- A completed log never becomes incomplete.
+  CREATE TABLE practice_days (localDate TEXT PRIMARY KEY) WITHOUT ROWID;
+  CREATE TRIGGER practice_days_after_insert AFTER INSERT ON session_logs WHEN new.completed BEGIN
+    INSERT INTO practice_days VALUES (new.localDate) ON CONFLICT DO NOTHING;
+  END;
+  CREATE TRIGGER practice_days_after_update AFTER UPDATE ON session_logs WHEN new.completed BEGIN
+    INSERT INTO practice_days VALUES (new.localDate) ON CONFLICT DO NOTHING;
+  END;
 
   -- "item" is a JSON copy of the verse or meditation, which may later leave the catalog.
   CREATE TABLE favorites (
