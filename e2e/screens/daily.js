@@ -33,7 +33,10 @@ module.exports = {
     await capture('share-devotional');
     await press('Close');
     await press('Back');
-    await page.clock.fastForward('11:00:00');
+    await page.clock.fastForward('04:00:00');
+    await expectText('Good afternoon');
+    await capture('afternoon');
+    await page.clock.fastForward('07:00:00');
     await expectText('Wind down');
     await capture('evening');
   },

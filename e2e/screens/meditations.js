@@ -6,7 +6,7 @@ module.exports = {
     await openTab('Library');
     await press('Anxiety', 'radio');
     await press(TITLE);
-    await expectText(/^−\d:\d\d$/);
+    await expectText(/^−4:5\d$/);
     await press('Favorite Cast Your Cares', 'checkbox');
     await press('Download Cast Your Cares');
     await callServices(({ playback }) => playback.seekTo(112));

@@ -59,7 +59,7 @@ module.exports = {
     await capture('rejected-entry');
     await refuseRequests('GET', '/backup/journal', 401, { code: 'unauthorized' });
     await press('Back up now');
-    await expectText(/been signed out/);
+    await expectText(/sign-in has expired/);
     await capture('expired-session');
   },
 

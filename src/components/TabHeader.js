@@ -4,12 +4,14 @@ import { spacing, TOUCH_TARGET } from '../theme/metrics';
 import { Text } from './Text';
 
 /** The large title at the top of a tab's content. `children` are its actions. */
-export function TabHeader({ title, overline, children }) {
+export function TabHeader({ title, titleMaxScale, overline, children }) {
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
         {overline && <Text variant="label">{overline}</Text>}
-        <Text variant="title">{title}</Text>
+        <Text variant="title" maxScale={titleMaxScale}>
+          {title}
+        </Text>
       </View>
       <View style={styles.actions}>{children}</View>
     </View>

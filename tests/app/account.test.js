@@ -120,7 +120,7 @@ describe('signed in', () => {
   test('an expired session offers sign-in with the same address', async () => {
     server.accountIdsByToken.clear();
     await pressControl('Back up now');
-    expectText(/You’ve been signed out/);
+    expectText(/Your sign-in has expired/);
     expect(screen.getByLabelText('Email address')).toHaveDisplayValue(EMAIL);
   });
 

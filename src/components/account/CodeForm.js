@@ -8,6 +8,7 @@ import { useRequestCode, useVerifyCode } from '../../hooks/useSignIn';
 import { showToast } from '../../hooks/useToast';
 import { describeError } from '../../i18n/describeError';
 import { formatClock } from '../../i18n/format';
+import { useTheme } from '../../theme/ThemeProvider';
 import { Button } from '../Button';
 import { NavigationHeader } from '../NavigationHeader';
 import { Screen } from '../Screen';
@@ -17,6 +18,7 @@ import { TextField } from '../TextField';
 /** `request` is the result of `useRequestCode`. */
 export function CodeForm({ request, onResent, onBack }) {
   const { t } = useTranslation();
+  const { isCompact } = useTheme();
   const [code, setCode] = useState('');
   const { verify, resendInSec } = useVerifyCode(request);
   const resend = useRequestCode((nextRequest) => {
@@ -54,9 +56,10 @@ export function CodeForm({ request, onResent, onBack }) {
         />
       }
     >
+      {/* With large text, the introduction would push the error off the screen. */}
       <ScreenIntro
         title={t('account.code.title')}
-        message={t('account.code.message', { email: request.email })}
+        message={!(isCompact && error) && t('account.code.message', { email: request.email })}
       />
       <TextField
         autoFocus

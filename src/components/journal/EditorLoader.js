@@ -1,6 +1,8 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useEditorContent } from '../../hooks/useJournalEditor';
+import { Button } from '../Button';
 import { MessageState } from '../MessageState';
 import { NavigationHeader } from '../NavigationHeader';
 import { QueryContent } from '../QueryContent';
@@ -16,7 +18,13 @@ export function EditorLoader({ id, promptId }) {
     <Screen header={<NavigationHeader />}>
       <QueryContent query={query} skeleton={null}>
         {() => (
-          <MessageState title={t('journal.missing.title')} message={t('journal.missing.message')} />
+          <MessageState title={t('journal.missing.title')} message={t('journal.missing.message')}>
+            <Button
+              label={t('journal.deleted.title')}
+              variant="secondary"
+              onPress={() => router.replace('/journal/deleted')}
+            />
+          </MessageState>
         )}
       </QueryContent>
     </Screen>

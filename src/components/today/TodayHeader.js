@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { useDayPart, useToday } from '../../hooks/useLifecycle';
+import { formatLocalDate } from '../../i18n/format';
+import { useTheme } from '../../theme/ThemeProvider';
+import { IconButton } from '../IconButton';
+import { TabHeader } from '../TabHeader';
+import { StreakButton } from './StreakButton';
+
+const LONGEST_GREETING_WIDTH = 215;
+/** The screen's margins, the streak and the settings button. */
+const RESERVED_WIDTH = 178;
+
+export function TodayHeader() {
+  const { t } = useTranslation();
+  const { isCompact } = useTheme();
+  const { width } = useWindowDimensions();
+  const today = useToday();
+  const dayPart = useDayPart();
+  // The greeting shrinks to stay beside the buttons. With large text, they move below it.
+  const fitScale = (width - RESERVED_WIDTH) / LONGEST_GREETING_WIDTH;
+
+  return (
+    <TabHeader
+      overline={formatLocalDate(today, 'weekday')}
+      title={t(`today.greeting.${dayPart}`)}
+      titleMaxScale={isCompact ? undefined : fitScale}
+    >
+      <StreakButton />
+      <IconButton
+        icon="settings-outline"
+        label={t('settings.title')}
+        onPress={() => router.navigate('/settings')}
+      />
+    </TabHeader>
+  );
+}
