@@ -1,7 +1,8 @@
-// Exports the iOS and Android bundles, and fails if one of them holds a file from dev/.
+// Exports the iOS and Android bundles, and fails if one of them holds a file from dev/. It also
+// fails if the dev entry does not bundle.
 const fs = require('node:fs');
 
-const { exportBundles } = require('./exportBundles');
+const { exportBundles, exportDevEntry } = require('./exportBundles');
 
 const bundlePaths = exportBundles(['ios', 'android'], { withSourceMaps: true });
 
@@ -16,3 +17,6 @@ for (const [platform, bundlePath] of Object.entries(bundlePaths)) {
   }
   console.log(`${platform}: ${sources.length} source files, none from dev/`);
 }
+
+exportDevEntry();
+console.log('dev entry: bundles for iOS, Android and the browser');

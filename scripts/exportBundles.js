@@ -8,16 +8,9 @@ const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build', 'bundles');
 /** Hermes's compiler is not shipped for Linux on Arm. */
 const CAN_COMPILE_BYTECODE = !(process.platform === 'linux' && process.arch === 'arm64');
 
-/** Exports the production entry for `platforms`. Returns each bundle's path, by platform. */
-function exportBundles(platforms, { withSourceMaps = false } = {}) {
-  const args = [
-    ...['expo', 'export', '--output-dir', OUTPUT_DIRECTORY],
-    ...platforms.flatMap((platform) => ['--platform', platform]),
-    ...(withSourceMaps ? ['--source-maps'] : []),
-    ...(CAN_COMPILE_BYTECODE ? [] : ['--no-bytecode']),
-  ];
-  execFileSync('npx', args, {
-    cwd: ROOT_DIRECTORY,
+function runExpo(args, projectDirectory) {
+  execFileSync('npx', ['expo', ...args], {
+    cwd: projectDirectory,
     stdio: ['ignore', 'ignore', 'inherit'],
     env: {
       ...process.env,
@@ -26,6 +19,17 @@ function exportBundles(platforms, { withSourceMaps = false } = {}) {
       EXPO_PUBLIC_API_URL: 'https://api.example.com',
     },
   });
+}
+
+/** Exports the production entry for `platforms`. Returns each bundle's path, by platform. */
+function exportBundles(platforms, { withSourceMaps = false } = {}) {
+  const args = [
+    ...['export', '--output-dir', OUTPUT_DIRECTORY],
+    ...platforms.flatMap((platform) => ['--platform', platform]),
+    ...(withSourceMaps ? ['--source-maps'] : []),
+    ...(CAN_COMPILE_BYTECODE ? [] : ['--no-bytecode']),
+  ];
+  runExpo(args, ROOT_DIRECTORY);
   const { fileMetadata } = JSON.parse(
     fs.readFileSync(path.join(OUTPUT_DIRECTORY, 'metadata.json')),
   );
@@ -37,4 +41,13 @@ function exportBundles(platforms, { withSourceMaps = false } = {}) {
   );
 }
 
-module.exports = { CAN_COMPILE_BYTECODE, exportBundles };
+/** Bundles the dev entry as `npm run dev` does: in development mode, which keeps every branch. */
+function exportDevEntry() {
+  const outputDirectory = path.join('dist', 'development');
+  runExpo(
+    ['export', '--dev', '--no-bytecode', '--output-dir', outputDirectory],
+    path.join(ROOT_DIRECTORY, 'dev'),
+  );
+}
+
+module.exports = { CAN_COMPILE_BYTECODE, exportBundles, exportDevEntry };

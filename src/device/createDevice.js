@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
 
 import { appState } from './appState';
 import { audio } from './audio';
@@ -15,8 +16,10 @@ import { createServerConnection } from './server';
 import { sharing } from './sharing';
 import { openDatabase } from './sqlite';
 import { timePicker } from './timePicker';
-import { watch } from './watch';
-import { widgets } from './widgets';
+
+// Each of these adapters needs a native module that the other platform lacks.
+const { watch } = Platform.OS === 'ios' ? require('./appleWatch') : require('./wearWatch');
+const { widgets } = Platform.OS === 'ios' ? require('./iosWidgets') : require('./androidWidgets');
 
 /** The phone's adapters, as `createServices` takes them. */
 export function createDevice(serverUrls) {

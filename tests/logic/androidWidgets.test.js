@@ -8,7 +8,7 @@ import {
 } from 'react-native-android-widget';
 
 import appConfig from '../../app.config';
-import { widgets } from '../../src/device/widgets.android';
+import { widgets } from '../../src/device/androidWidgets';
 import { renderVerseWidget } from '../../src/widgets/renderVerseWidget';
 import { setLocalTime } from '../support/clock';
 

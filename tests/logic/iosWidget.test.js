@@ -2,7 +2,7 @@ import fs from 'node:fs';
 
 import { ExtensionStorage } from '@bacons/apple-targets';
 
-import { widgets } from '../../src/device/widgets.ios';
+import { widgets } from '../../src/device/iosWidgets';
 import { WIDGET_LINKS } from '../../src/domain/widgetVerses';
 
 jest.mock('@bacons/apple-targets');

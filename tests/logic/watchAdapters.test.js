@@ -1,8 +1,8 @@
 import { requireNativeModule } from 'expo';
 import * as connectivity from 'react-native-watch-connectivity';
 
-import { watch as wearWatch } from '../../src/device/watch.android';
-import { watch as appleWatch } from '../../src/device/watch.ios';
+import { watch as wearWatch } from '../../src/device/wearWatch';
+import { watch as appleWatch } from '../../src/device/appleWatch';
 
 jest.mock('react-native-watch-connectivity', () => ({
   getIsWatchAppInstalled: jest.fn(),
