@@ -38,9 +38,9 @@ const LABEL_STYLE = { textTransform: 'uppercase', letterSpacing: 0.9 };
  * Returns the props of a native `Text` or `TextInput`. The system font scale is applied here,
  * because Android's `maxFontSizeMultiplier` limits the font size but not the line height.
  */
-export function getTextProps(variantName, theme, { color, maxScale }) {
+export function getTextProps(variantName, theme, { color, maxScale = Infinity }) {
   const variant = variants[variantName];
-  const scale = Math.min(theme.textScale * theme.fontScale, maxScale ?? variant.maxScale);
+  const scale = Math.min(theme.textScale * theme.fontScale, variant.maxScale, maxScale);
   return {
     allowFontScaling: false,
     style: {

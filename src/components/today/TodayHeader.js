@@ -15,18 +15,19 @@ const RESERVED_WIDTH = 178;
 
 export function TodayHeader() {
   const { t } = useTranslation();
-  const { isCompact } = useTheme();
+  const { isCompact, textScale, fontScale } = useTheme();
   const { width } = useWindowDimensions();
   const today = useToday();
   const dayPart = useDayPart();
-  // The greeting shrinks to stay beside the buttons. With large text, they move below it.
-  const fitScale = (width - RESERVED_WIDTH) / LONGEST_GREETING_WIDTH;
+  // On a narrow phone the greeting shrinks to stay beside the buttons. Larger text still enlarges
+  // it, and moves them below it.
+  const fitScale = Math.min(1, (width - RESERVED_WIDTH) / LONGEST_GREETING_WIDTH);
 
   return (
     <TabHeader
       overline={formatLocalDate(today, 'weekday')}
       title={t(`today.greeting.${dayPart}`)}
-      titleMaxScale={isCompact ? undefined : fitScale}
+      titleMaxScale={isCompact ? undefined : fitScale * textScale * fontScale}
     >
       <StreakButton />
       <IconButton
